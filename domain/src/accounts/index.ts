@@ -1,0 +1,3 @@
+export * from './authRoutes';
+export * from './permissions';
+export * from './schema';

@@ -1,0 +1,2 @@
+export * from './defineRoute';
+export * from './routes';

@@ -1,0 +1,22 @@
+/** Input limits. The app's forms and the server validate against the same values. */
+export const LIMITS = {
+  jsonBodyBytes: 1_000_000,
+  mutationsPerPush: 200,
+  photoBytes: 5_000_000,
+  photoPixels: 1600,
+  catalogCsvBytes: 2_000_000,
+  catalogCsvRows: 10_000,
+  nameLength: 60,
+  noteLength: 2000,
+  quantity: 1_000_000,
+  price: 1_000_000,
+  copies: 20,
+  shelfLifeMinutes: (5 * 365 + 2) * 24 * 60,
+  minTemperatureC: -80,
+  maxTemperatureC: 300,
+  reportRangeDays: 5 * 365 + 2,
+  linesPerShoppingList: 500,
+  linesPerMutation: 100,
+  minPasswordLength: 10,
+  maxPasswordLength: 128,
+} as const;

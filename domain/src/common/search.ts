@@ -1,0 +1,21 @@
+import anyAscii from 'any-ascii';
+
+/** Lower-case ASCII form of `text`, for matching and for sorting without `localeCompare`. */
+export function toSearchKey(text: string): string {
+  return anyAscii(text).toLowerCase();
+}
+
+export function splitSearchTerms(query: string): string[] {
+  return toSearchKey(query).split(/\s+/).filter(Boolean);
+}
+
+/** Matches when `searchKey` contains every term, in any order. */
+export function matchesSearchTerms(searchKey: string, terms: readonly string[]): boolean {
+  return terms.every((term) => searchKey.includes(term));
+}
+
+/** Orders by UTF-16 code unit. */
+export function compareKeys(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

@@ -1,0 +1,3 @@
+export * from './replicaWindow';
+export * from './routes';
+export * from './tables';
