@@ -5,6 +5,7 @@ export * from './catalog';
 export * from './common';
 export * from './cooling';
 export * from './label';
+export * from './mutations';
 export * from './prepRuns';
 export * from './records';
 export * from './shopping';

@@ -1,4 +1,6 @@
 import uuid from 'react-native-uuid';
+// The v5 of react-native-uuid encodes its digest twice and so keeps only half of the bits.
+import { v5 as createNameBasedUuid } from 'uuid';
 
 export function generateId(): string {
   return uuid.v4();
@@ -6,5 +8,5 @@ export function generateId(): string {
 
 /** Returns the same UUID on every device for the same `namespaceId` and `name`. */
 export function deriveId(namespaceId: string, name: string): string {
-  return String(uuid.v5(name, namespaceId));
+  return createNameBasedUuid(name, namespaceId);
 }

@@ -1,1 +1,3 @@
+export * from './mutations';
+export * from './rules';
 export * from './schema';

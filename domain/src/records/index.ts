@@ -1,1 +1,4 @@
+export * from './limits';
+export * from './recordMutations';
+export * from './scheduleMutations';
 export * from './schema';

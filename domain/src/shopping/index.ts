@@ -1,1 +1,3 @@
+export * from './lines';
+export * from './mutations';
 export * from './schema';

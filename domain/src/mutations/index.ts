@@ -1,0 +1,3 @@
+export * from './applyMutation';
+export * from './defineMutation';
+export * from './definitions';

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { assertManager } from '../accounts/permissions';
+import { DomainError, idSchema } from '../common';
+import {
+  assertNewRow,
+  defineMutation,
+  requireRow,
+  type HandlerContext,
+} from '../mutations/defineMutation';
+import {
+  CHECK_TYPES,
+  scheduleFieldsSchema,
+  type ScheduleFields,
+  type ScheduleRevision,
+} from './schema';
+
+function createRevision(
+  id: string,
+  effectiveFrom: number,
+  fields: ScheduleFields,
+): ScheduleRevision {
+  const { minC, maxC } = fields;
+  if (minC !== null && maxC !== null && minC > maxC) {
+    throw new DomainError('invalid_request', `minC ${minC} is greater than maxC ${maxC}`);
+  }
+  return {
+    ...fields,
+    id,
+    effectiveFrom,
+    timesOfDay: [...new Set(fields.timesOfDay)].sort(),
+    weekdays: [...new Set(fields.weekdays)].sort(),
+  };
+}
+
+function requireLatestRevision(context: HandlerContext, scheduleId: string): ScheduleRevision {
+  const { revisions } = requireRow(context, 'schedules', scheduleId);
+  const latestRevision = revisions.at(-1);
+  if (!latestRevision) throw new Error(`Schedule ${scheduleId} has no revision`);
+  if (revisions.some((revision) => revision.id === context.mutationId)) {
+    throw new DomainError('already_exists', `Revision ${context.mutationId} already exists`);
+  }
+  return latestRevision;
+}
+
+export const scheduleMutations = {
+  'schedule.create': defineMutation({
+    payload: z.object({
+      scheduleId: idSchema,
+      type: z.enum(CHECK_TYPES),
+      fields: scheduleFieldsSchema,
+    }),
+    listWrittenRows: ({ scheduleId }) => [{ table: 'schedules', id: scheduleId }],
+    apply(context, { scheduleId, type, fields }) {
+      const { actor, mutationId, occurredAt, siteId, now } = context;
+      assertManager(actor);
+      assertNewRow(context, 'schedules', scheduleId);
+      const revisions = [createRevision(mutationId, occurredAt, fields)];
+      return { schedules: [{ id: scheduleId, siteId, type, revisions, updatedAt: now }] };
+    },
+  }),
+
+  'schedule.update': defineMutation({
+    payload: z.object({ scheduleId: idSchema, changes: scheduleFieldsSchema.partial() }),
+    listWrittenRows: ({ scheduleId }) => [{ table: 'schedules', id: scheduleId }],
+    apply(context, { scheduleId, changes }) {
+      assertManager(context.actor);
+      const schedule = requireRow(context, 'schedules', scheduleId);
+      const latestRevision = requireLatestRevision(context, scheduleId);
+      const effectiveFrom = Math.max(context.occurredAt, latestRevision.effectiveFrom + 1);
+      const revisions = [
+        ...schedule.revisions,
+        createRevision(context.mutationId, effectiveFrom, { ...latestRevision, ...changes }),
+      ];
+      return { schedules: [{ ...schedule, revisions, updatedAt: context.now }] };
+    },
+  }),
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { assertManager } from '../accounts/permissions';
+import { dateSchema } from '../common';
+import { defineMutation, getSiteSettings } from '../mutations/defineMutation';
+import { siteSettingsSchema } from './schema';
+
+export const siteMutations = {
+  'site.updateSettings': defineMutation({
+    payload: siteSettingsSchema
+      .pick({ datingMode: true, coolingRule: true, workingDayEnd: true })
+      .partial(),
+    listWrittenRows: (_payload, siteId) => [{ table: 'siteSettings', id: siteId }],
+    apply({ actor, rows, siteId, now }, changes) {
+      assertManager(actor);
+      return { siteSettings: [{ ...getSiteSettings(rows, siteId), ...changes, updatedAt: now }] };
+    },
+  }),
+
+  'site.setClosedDates': defineMutation({
+    payload: z.object({ dates: z.array(dateSchema).min(1).max(366), isClosed: z.boolean() }),
+    listWrittenRows: (_payload, siteId) => [{ table: 'siteSettings', id: siteId }],
+    apply({ actor, rows, siteId, now }, { dates, isClosed }) {
+      assertManager(actor);
+      const settings = getSiteSettings(rows, siteId);
+      const closedDates = isClosed
+        ? [...new Set([...settings.closedDates, ...dates])].sort()
+        : settings.closedDates.filter((date) => !dates.includes(date));
+      return { siteSettings: [{ ...settings, closedDates, updatedAt: now }] };
+    },
+  }),
+};
