@@ -35,7 +35,7 @@ export function measureText(text: string): number {
 
 /** Returns how far the ink of `text` can rise above the top of a capital, in dots. */
 export function measureAscent(text: string, fontHeight: number): number {
-  return Math.ceil(fontHeight * (/[À-Ý]/.test(text) ? ACCENT_HEIGHT : 0.05));
+  return Math.ceil(fontHeight * (/[À-Ýå]/.test(text) ? ACCENT_HEIGHT : 0.05));
 }
 
 /** Reduces `text` to one line of the Latin-1 characters that font 0 prints. */

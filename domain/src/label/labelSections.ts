@@ -11,6 +11,7 @@ const FONT_MM = { name: 5, heading: 3.9, date: 4, detail: 2.9, code: 2.5, allerg
 /** A label code is a version 1 symbol. */
 const QR_MODULE_COUNT = 21;
 export const QR_QUIET_MODULE_COUNT = 4;
+const QR_MODULE_MM = 0.57;
 const MIN_QR_MODULE_MM = 0.5;
 const MAX_QR_MODULE_DOTS = 10;
 
@@ -33,7 +34,7 @@ function getFontHeight(font: keyof typeof FONT_MM, { scale, dotsPerMm }: Typogra
 }
 
 export function getQrModuleSize({ scale, dotsPerMm }: Typography): number {
-  const moduleMm = MIN_QR_MODULE_MM * Math.max(1, scale);
+  const moduleMm = Math.max(MIN_QR_MODULE_MM, QR_MODULE_MM * scale);
   return Math.min(MAX_QR_MODULE_DOTS, Math.floor(moduleMm * dotsPerMm));
 }
 

@@ -19,6 +19,15 @@ const STORAGE_INSTRUCTIONS: Record<StorageType, string> = {
   frozen: 'Keep frozen',
 };
 
+/** What happened at `preparedAt`. For a batch with a stage, that is when the stage began. */
+const EVENT_NAMES = {
+  prep: 'Prep',
+  delivery: 'Received',
+  opened: 'Opened',
+  frozen: 'Frozen',
+  thawed: 'Thawed',
+};
+
 /** The strings of a label, ready to print. */
 export interface LabelText {
   name: string;
@@ -37,7 +46,7 @@ export function buildLabelText(content: LabelContent): LabelText {
   // A weekday alone reads as "this week", so the heading of a later date gives the day and month.
   const isFarDate = dayCount > MAX_DAYS_FOR_WEEKDAY;
   const heading = formatSiteTime(expiresAt, zone, isFarDate ? 'd MMM' : 'EEE');
-  const verb = content.source === 'delivery' ? 'Received' : 'Prep';
+  const verb = EVENT_NAMES[content.stage ?? content.source];
   const prepTime = formatSiteTime(preparedAt, zone, isFarDate ? 'd MMM yyyy HH:mm' : 'd MMM HH:mm');
   const initials = toPrintableText(content.initials).slice(0, MAX_INITIALS_LENGTH).trim();
   return {
