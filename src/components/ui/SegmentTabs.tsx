@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+
+interface SegmentTabsProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentTabsProps<Value>) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
+      <View role="tablist" style={styles.tabs}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <AppPressable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
+              <AppText variant="bodyLarge" color={isSelected ? 'text' : 'textSecondary'}>
+                {option.label}
+              </AppText>
+            </AppPressable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  tabs: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.lg },
+  tab: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2.5,
+    borderBottomColor: colors.transparent,
+  },
+  selected: { borderBottomColor: colors.outline },
+});

@@ -1,0 +1,219 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IsInsideSheetContext } from './AppTextInput';
+import { RevealFieldContext, useFieldScroll } from './fieldScroll';
+import { IconButton } from './IconButton';
+
+const HANDLE_HEIGHT = 20;
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the body holds a `GroupedList`: the sheet then takes its full height. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+interface SheetProps extends SheetContentProps {
+  /** Called for the close button, the backdrop, Android back and a swipe down. */
+  onRequestClose: () => void;
+  isSwipeEnabled?: boolean;
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetContent({
+  title,
+  subtitle,
+  footer,
+  isScrollable = true,
+  children,
+  onRequestClose,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { scrollRef, contentRef, revealField, handleScroll, handleLayout } = useFieldScroll();
+  const maxHeight = windowHeight - insets.top - spacing.lg - HANDLE_HEIGHT - keyboardHeight;
+  const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
+
+  // The keyboard shrinks the viewport, which can leave the focused input outside it.
+  function handleViewportLayout(event: LayoutChangeEvent) {
+    handleLayout(event);
+    const focusedInput = keyboardHeight > 0 ? TextInput.State.currentlyFocusedInput() : null;
+    if (focusedInput) revealField(focusedInput);
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onRequestClose}
+      style={[{ maxHeight, paddingBottom }, !isScrollable && { height: maxHeight }]}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText color="textSecondary" align="center">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton icon="close" accessibilityLabel="Close" onPress={onRequestClose} />
+      </View>
+      <IsInsideSheetContext value>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            onScroll={handleScroll}
+            onLayout={handleViewportLayout}
+            scrollEventThrottle={32}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            <View ref={contentRef} collapsable={false} style={styles.body}>
+              <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+            </View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </IsInsideSheetContext>
+    </View>
+  );
+}
+
+/** Presented while mounted. On unmount the library animates the last rendered content out. */
+export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Null after unmount, so that the end of the closing animation cannot close a reopened sheet.
+  const onRequestCloseRef = useRef<(() => void) | null>(null);
+
+  useEffect(() => {
+    onRequestCloseRef.current = props.onRequestClose;
+    return () => {
+      onRequestCloseRef.current = null;
+    };
+  }, [props.onRequestClose]);
+
+  const requestClose = useCallback(() => onRequestCloseRef.current?.(), []);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    // Listeners run in reverse order of registration, so the top sheet handles the event.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  // pressBehavior 0 keeps the sheet at its snap point and leaves closing to `onRequestClose`.
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.55}
+        pressBehavior={0}
+        onPress={requestClose}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        accessibilityHint={null}
+      />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      topInset={insets.top}
+      enablePanDownToClose={isSwipeEnabled}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      onDismiss={requestClose}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // The default groups all content into one adjustable element for screen readers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={{ marginHorizontal: Math.max(0, (windowWidth - sizes.contentMaxWidth) / 2) }}
+    >
+      <BottomSheetView>
+        <SheetContent {...props} />
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs,
+  },
+  handleBar: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.outline },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: sizes.touchTarget + spacing.sm,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.md },
+  fill: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing, toneColors, type Tone } from '../../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { outlinedSurface } from './Card';
+import { Icon, type IconName } from './Icon';
+
+interface StatTileProps {
+  value: number | string;
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** Its accessible name is `label: value`. Place tiles in a `StatGrid`. */
+export function StatTile({ value, label, icon, tone = 'neutral', onPress }: StatTileProps) {
+  const { foreground, background } = toneColors[tone];
+  const style = [styles.tile, tone !== 'neutral' && { backgroundColor: colors[background] }];
+  const accessibilityLabel = `${label}: ${value}`;
+  const content = (
+    <>
+      <View style={styles.top}>
+        <AppText
+          variant={String(value).length > 5 ? 'title' : 'figure'}
+          color={foreground}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+        {icon && <Icon name={icon} color={foreground} />}
+      </View>
+      <AppText>{label}</AppText>
+    </>
+  );
+
+  return onPress ? (
+    <AppPressable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+      {content}
+    </AppPressable>
+  ) : (
+    <View accessible role="group" aria-label={accessibilityLabel} style={style}>
+      {content}
+    </View>
+  );
+}
+
+/** Lays tiles out two to a row. */
+export function StatGrid({ children }: { children: ReactNode }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    ...outlinedSurface,
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { flex: 1 },
+});
