@@ -6,11 +6,9 @@ const QR_OFFSET_Y = 10;
 
 /** Hex-escapes for `^FH`. Firmware runs a `^` or `~` command even inside field data. */
 function escapeFieldData(text: string): string {
-  return text.replace(/[\^~_]|[^ -~]/gu, (character) =>
-    Array.from(new TextEncoder().encode(character), (byte) => {
-      return `_${byte.toString(16).toUpperCase().padStart(2, '0')}`;
-    }).join(''),
-  );
+  return text
+    .replace(/[\^~_]/g, (character) => `_${character.charCodeAt(0).toString(16).toUpperCase()}`)
+    .replace(/[^ -~]+/g, (nonAscii) => encodeURIComponent(nonAscii).replace(/%/g, '_'));
 }
 
 function buildFilledBox({ x, y, width, height }: LabelBox): string {
