@@ -5,10 +5,19 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
+  Pressable,
   ScrollView,
   StyleSheet,
   TextInput,
@@ -42,6 +51,10 @@ interface SheetProps extends SheetContentProps {
   isSwipeEnabled?: boolean;
 }
 
+interface SheetContentHandle {
+  deactivate: () => void;
+}
+
 function SheetHandle() {
   return (
     <View style={styles.handle}>
@@ -61,7 +74,10 @@ function SheetContent({
   isScrollable = true,
   children,
   onRequestClose,
-}: SheetProps) {
+  ref,
+}: SheetProps & { ref: Ref<SheetContentHandle> }) {
+  const [isActive, setIsActive] = useState(true);
+  useImperativeHandle(ref, () => ({ deactivate: () => setIsActive(false) }), []);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -79,10 +95,15 @@ function SheetContent({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isActive}
+      aria-hidden={!isActive}
       aria-label={title}
       onAccessibilityEscape={onRequestClose}
-      style={[{ maxHeight, paddingBottom }, !isScrollable && { height: maxHeight }]}
+      style={[
+        { maxHeight, paddingBottom },
+        !isScrollable && { height: maxHeight },
+        !isActive && styles.inactive,
+      ]}
     >
       <View style={styles.header}>
         <View style={styles.titles}>
@@ -125,6 +146,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const contentRef = useRef<SheetContentHandle>(null);
   // Null after unmount, so that the end of the closing animation cannot close a reopened sheet.
   const onRequestCloseRef = useRef<(() => void) | null>(null);
 
@@ -138,8 +160,20 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
   const requestClose = useCallback(() => onRequestCloseRef.current?.(), []);
 
   useEffect(() => {
+    const modal = modalRef.current;
+    // The content outlives this component by the closing animation, in which a second tap on
+    // its save button would save twice.
+    const deactivateContent = () => contentRef.current?.deactivate();
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      deactivateContent();
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
     // Listeners run in reverse order of registration, so the top sheet handles the event.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
@@ -148,7 +182,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
     return () => subscription.remove();
   }, [requestClose]);
 
-  // pressBehavior 0 keeps the sheet at its snap point and leaves closing to `onRequestClose`.
+  // The library's own press behaviours move the sheet before `onRequestClose` can refuse.
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -156,13 +190,14 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.55}
-        pressBehavior={0}
-        onPress={requestClose}
+        pressBehavior="none"
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         accessibilityHint={null}
-      />
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
+      </BottomSheetBackdrop>
     ),
     [requestClose],
   );
@@ -186,7 +221,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       style={{ marginHorizontal: Math.max(0, (windowWidth - sizes.contentMaxWidth) / 2) }}
     >
       <BottomSheetView>
-        <SheetContent {...props} />
+        <SheetContent {...props} ref={contentRef} />
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -215,5 +250,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.md },
   fill: { flex: 1 },
+  inactive: { pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, weekdayColors } from '../../theme';
 import { AppText } from './AppText';
 
-/** The mark of `assets/branding/mark.svg` beside the name. `size` is the height of the mark. */
+/** The mark of `assets/branding/icon.svg` beside the name. `size` is the height of the mark. */
 export function Wordmark({ size = 56 }: { size?: number }) {
   return (
     <View accessible role="img" aria-label="Lidmark" style={[styles.wordmark, { gap: size / 5 }]}>
