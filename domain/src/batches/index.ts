@@ -7,3 +7,4 @@ export * from './foldEvents';
 export * from './schema';
 export * from './status';
 export * from './successorMutations';
+export * from './labelContent';

@@ -1,0 +1,3 @@
+export function useOverdueCheckCount(): number {
+  return 0;
+}

@@ -1,0 +1,77 @@
+import {
+  apiRoutes,
+  DomainError,
+  errorBodySchema,
+  type RouteDefinition,
+  type RouteName,
+  type RouteOutput,
+} from '@lidmark/domain';
+import { NetworkError, type Api } from './Api';
+
+const JSON_TIMEOUT_MS = 20_000;
+const FILE_TIMEOUT_MS = 120_000;
+
+interface RequestParts {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+function buildPath(route: RouteDefinition, { params = {}, query = {} }: RequestParts): string {
+  const path = route.path.replace(/:(\w+)/g, (_segment, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const searchParams = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) searchParams.append(name, String(value));
+  }
+  const queryString = searchParams.toString();
+  return queryString ? `${path}?${queryString}` : path;
+}
+
+function buildRequest(route: RouteDefinition, body: unknown, accessToken?: string): RequestInit {
+  const headers: Record<string, string> = {};
+  if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
+  if (body === undefined) return { method: route.method, headers };
+  headers['Content-Type'] = route.upload?.contentType ?? 'application/json';
+  return {
+    method: route.method,
+    headers,
+    body: route.upload ? (body as BodyInit) : JSON.stringify(body),
+  };
+}
+
+async function readResponse(route: RouteDefinition, response: Response): Promise<unknown> {
+  if (!response.ok) {
+    // An error body in another format came from a proxy or a captive portal, and fails to parse.
+    const { code, message } = errorBodySchema.parse(await response.json());
+    throw new DomainError(code, message);
+  }
+  return route.download ? new Uint8Array(await response.arrayBuffer()) : response.json();
+}
+
+export function createHttpApi(baseUrl: string): Api {
+  const origin = baseUrl.replace(/\/+$/, '');
+  return {
+    async callRoute<Name extends RouteName>(name: Name, input: RequestParts, accessToken?: string) {
+      const route: RouteDefinition = apiRoutes[name];
+      const controller = new AbortController();
+      const timeoutMs = route.upload || route.download ? FILE_TIMEOUT_MS : JSON_TIMEOUT_MS;
+      const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+      try {
+        const response = await fetch(origin + buildPath(route, input), {
+          ...buildRequest(route, input.body, accessToken),
+          signal: controller.signal,
+        });
+        return (await readResponse(route, response)) as RouteOutput<Name>;
+      } catch (error) {
+        if (error instanceof DomainError) throw error;
+        throw new NetworkError(`${route.method} ${route.path} got no API response`, {
+          cause: error,
+        });
+      } finally {
+        clearTimeout(timeoutId);
+      }
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { LIMITS, listMutationRows, listWrittenRows, type RowReference } from '@lidmark/domain';
+import { isPending, type QueueEntry } from './queueEntry';
+
+// One UTF-16 code unit takes at most 3 bytes of UTF-8; the margin covers the envelope.
+const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.jsonBodyBytes / 3) - 1000;
+
+function toRowKey({ table, id }: RowReference): string {
+  return `${table}/${id}`;
+}
+
+/**
+ * Splits the pending entries. An entry is held while its author cannot send, and so is every later
+ * entry that needs a row which a held entry writes.
+ */
+export function partitionPendingEntries(
+  entries: readonly QueueEntry[],
+  senderIds: ReadonlySet<string>,
+): { sendable: QueueEntry[]; held: QueueEntry[] } {
+  const heldRowKeys = new Set<string>();
+  const sendable: QueueEntry[] = [];
+  const held: QueueEntry[] = [];
+  for (const entry of entries.filter(isPending)) {
+    const needsHeldRow =
+      heldRowKeys.size > 0 &&
+      listMutationRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
+    if (senderIds.has(entry.author.id) && !needsHeldRow) {
+      sendable.push(entry);
+    } else {
+      held.push(entry);
+      for (const row of listWrittenRows(entry.mutation)) heldRowKeys.add(toRowKey(row));
+    }
+  }
+  return { sendable, held };
+}
+
+/** Returns the leading entries of one author that fit in one request. */
+export function selectPush(sendable: readonly QueueEntry[], maxCount: number): QueueEntry[] {
+  const selected: QueueEntry[] = [];
+  let characterCount = 0;
+  for (const entry of sendable.slice(0, maxCount)) {
+    characterCount += JSON.stringify(entry.mutation).length + 1;
+    const [first] = selected;
+    if (first && (entry.author.id !== first.author.id || characterCount > MAX_PUSH_CHARACTERS)) {
+      break;
+    }
+    selected.push(entry);
+  }
+  return selected;
+}

@@ -1,0 +1,96 @@
+import type { PrinterConfig } from '@lidmark/domain';
+import type { AppServices } from '../services/AppServices';
+import type { Unsubscribe } from '../services/device/interfaces';
+import { createClockStore } from './clockStore';
+import { createMutationDispatcher } from './mutationDispatcher';
+import { createPrintStore } from './printStore';
+import { loadQueueStore } from './queueStore';
+import { createReplicaStore } from './replicaStore';
+import { getActiveSite, loadSessionStore } from './sessionStore';
+import { loadStoredValueStore } from './storedValueStore';
+import { createSyncStore } from './syncStore';
+
+export const PRINTER_CONFIG_KEY = 'printerConfig';
+
+/** Every store of one device. Nothing is global, so a test can run several devices at once. */
+export type AppRuntime = Awaited<ReturnType<typeof loadAppRuntime>>;
+
+/** Reads the device's stored state. Nothing runs in the background until `start`. */
+export async function loadAppRuntime(services: AppServices) {
+  const { storage } = services;
+  const [session, queue, printerConfig, isClockWrong] = await Promise.all([
+    loadSessionStore(services),
+    loadQueueStore(storage),
+    loadStoredValueStore<PrinterConfig | null>(storage, PRINTER_CONFIG_KEY, null),
+    loadStoredValueStore(storage, 'isClockWrong', false),
+  ]);
+  const replica = createReplicaStore(storage, queue);
+  const clock = createClockStore(services);
+
+  function openActiveSite(): Promise<void> {
+    const state = session.getState();
+    const siteIds = state.accounts.flatMap((account) => account.sites.map((site) => site.id));
+    // A deletion that storage refuses is repeated at the next session change or start.
+    return replica
+      .getState()
+      .openSite(getActiveSite(state), new Set(siteIds))
+      .catch(() => undefined);
+  }
+  let replicaOpening = openActiveSite();
+  await replicaOpening;
+
+  const sync = createSyncStore({
+    services,
+    session,
+    queue,
+    replica,
+    isClockWrong,
+    waitUntilReplicaOpen: () => replicaOpening,
+  });
+  const { scheduler } = sync.getState();
+
+  session.subscribe((state, previousState) => {
+    replicaOpening = openActiveSite();
+    const hasSwitched =
+      state.activeUserId !== previousState.activeUserId ||
+      getActiveSite(state)?.id !== getActiveSite(previousState)?.id;
+    if (hasSwitched) scheduler.requestSync();
+  });
+
+  const dispatcher = createMutationDispatcher({
+    queue,
+    replica,
+    getCurrentTime: () => services.getCurrentTime(),
+    onEnqueued: () => scheduler.requestSync(),
+  });
+  const print = createPrintStore({
+    printer: services.printer,
+    printerConfig,
+    isClockWrong,
+    dispatcher,
+  });
+
+  function startRuntime(): Unsubscribe {
+    const stopTicking = clock.getState().startTicking();
+    const stopSyncing = scheduler.start(services);
+    return () => {
+      stopTicking();
+      stopSyncing();
+    };
+  }
+
+  return {
+    services,
+    session,
+    queue,
+    replica,
+    sync,
+    clock,
+    print,
+    printerConfig,
+    isClockWrong,
+    dispatcher,
+    syncNow: () => scheduler.syncNow(),
+    start: startRuntime,
+  };
+}

@@ -1,0 +1,71 @@
+import { hasErrorCode } from '@lidmark/domain';
+import { NetworkError } from '../../services/api/Api';
+import { getActiveAccount, getActiveSite } from '../sessionStore';
+import { pullReplica } from './pullReplica';
+import { QueuePusher } from './QueuePusher';
+import type { SyncContext } from './SyncContext';
+
+/** One round of sync: push the queue, pull the open replica, and refresh stale accounts. */
+export class SyncCycle {
+  private readonly pusher: QueuePusher;
+  /** Accounts are also refreshed once per app start, which renews the sites' UTC offsets. */
+  private readonly staleUserIds: Set<string>;
+
+  constructor(private readonly context: SyncContext) {
+    this.pusher = new QueuePusher(context);
+    this.staleUserIds = new Set(context.session.getState().accounts.map(({ user }) => user.id));
+  }
+
+  async runCycle(): Promise<void> {
+    try {
+      await this.pusher.pushQueue();
+    } catch (error) {
+      // A push that the server cannot process must not keep other people's changes away.
+      if (!(error instanceof NetworkError)) await this.pullActiveSite();
+      throw error;
+    }
+    const hasRequeuedEntries = await this.pullActiveSite();
+    await this.refreshStaleAccounts();
+    if (hasRequeuedEntries) await this.runCycle();
+  }
+
+  private markAccountsStale(): void {
+    for (const { user } of this.context.session.getState().accounts) this.staleUserIds.add(user.id);
+  }
+
+  private async pullActiveSite(): Promise<boolean> {
+    const { session, replica } = this.context;
+    const account = getActiveAccount(session.getState());
+    const site = getActiveSite(session.getState());
+    if (!account || !site) {
+      // With no pull to report the account version, only the accounts themselves show a change.
+      this.markAccountsStale();
+      return false;
+    }
+    if (replica.getState().site?.id !== site.id) return false;
+
+    try {
+      const result = await pullReplica(this.context, account.user.id, site.id);
+      if (result && result.accountVersion !== account.version) this.markAccountsStale();
+      return result?.hasRequeuedEntries ?? false;
+    } catch (error) {
+      if (!hasErrorCode(error, 'site_forbidden', 'password_change_required')) throw error;
+      this.markAccountsStale();
+      return false;
+    }
+  }
+
+  private async refreshStaleAccounts(): Promise<void> {
+    const { session } = this.context;
+    for (const { user } of session.getState().accounts) {
+      if (!this.staleUserIds.has(user.id)) continue;
+      try {
+        await session.getState().refreshAccount(user.id);
+      } catch (error) {
+        // These refusals have already removed the account from the device.
+        if (!hasErrorCode(error, 'disabled', 'unauthenticated')) throw error;
+      }
+      this.staleUserIds.delete(user.id);
+    }
+  }
+}
