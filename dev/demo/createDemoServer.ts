@@ -1,0 +1,27 @@
+import type { Role } from '@lidmark/domain';
+import { FakeServer } from '../api/FakeServer';
+import { createDemoData, createEmptyData } from './createDemoData';
+
+interface DemoServerOptions {
+  getCurrentTime: () => number;
+  /** One site without rows, in place of the demo kitchen. */
+  isEmpty?: boolean;
+  /** With `isEmpty`: the demo logins that exist. Defaults to all three. */
+  roles?: readonly Role[];
+}
+
+export function createDemoServer({
+  getCurrentTime,
+  isEmpty,
+  roles,
+}: DemoServerOptions): FakeServer {
+  const now = getCurrentTime();
+  const data = isEmpty ? createEmptyData(now, roles) : createDemoData(now);
+  const server = new FakeServer({ getCurrentTime });
+  const { database } = server;
+  database.saveOrganization(data.organization);
+  for (const site of data.sites) database.saveSite(site);
+  for (const user of data.users) database.saveUser(user);
+  database.writeRows(data.rows);
+  return server;
+}
