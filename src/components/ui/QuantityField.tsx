@@ -64,11 +64,14 @@ export function QuantityField({
           accessibilityHint={error ?? hint}
           value={value}
           onChangeText={onChangeText}
+          placeholder="0"
           inputMode="decimal"
           selectTextOnFocus
           style={[styles.input, { width: inputWidth }]}
         />
-        <AppText variant="subheading">{UNIT_NAMES[unit]}</AppText>
+        <AppText variant="subheading" style={styles.unit}>
+          {UNIT_NAMES[unit]}
+        </AppText>
       </View>
     </StepperFrame>
   );
@@ -98,11 +101,13 @@ const styles = StyleSheet.create({
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   input: {
     minWidth: sizes.touchTarget,
-    textAlign: 'center',
+    textAlign: 'right',
     fontFamily: fonts.display,
     fontSize: typography.subheading.fontSize,
     textDecorationLine: 'underline',
   },
+  // Balances the input's minimum width, so that a short figure looks centred.
+  unit: { minWidth: sizes.touchTarget - spacing.md },
   rowInset: {
     paddingLeft: rowLayout.paddingHorizontal,
     paddingRight: spacing.md,
@@ -112,8 +117,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    rowGap: spacing.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,11 +14,11 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-/** Its accessible name is `label: value`. Place tiles in a `StatGrid`. */
+/** Its accessible name is its value and label, such as `2 Expired`. Use it in a `StatGrid`. */
 export function StatTile({ value, label, icon, tone = 'neutral', onPress }: StatTileProps) {
   const { foreground, background } = toneColors[tone];
   const style = [styles.tile, tone !== 'neutral' && { backgroundColor: colors[background] }];
-  const accessibilityLabel = `${label}: ${value}`;
+  const accessibilityLabel = `${value} ${label}`;
   const content = (
     <>
       <View style={styles.top}>

@@ -1,30 +1,12 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, radius, sizes, spacing, toneColors, type Tone } from '../../theme';
-import { TONE_ICONS, type LabelledAction } from './AlertBanner';
+import { colors, radius, sizes, spacing, toneColors } from '../../theme';
+import type { ToastOptions } from '../../utils/showToast';
+import { TONE_ICONS } from './AlertBanner';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-
-const VISIBLE_MS = 3000;
-const EXTENDED_VISIBLE_MS = 7000;
-
-interface ToastOptions {
-  message: string;
-  tone?: Tone;
-  action?: LabelledAction;
-}
-
-export function showToast({ message, tone = 'success', action }: ToastOptions): void {
-  const needsAttention = action !== undefined || tone === 'danger' || tone === 'warning';
-  Toast.show({
-    type: 'message',
-    props: { message, tone, action },
-    visibilityTime: needsAttention ? EXTENDED_VISIBLE_MS : VISIBLE_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 function ToastCard({ message, tone = 'success', action }: ToastOptions) {
   function handleActionPress() {
