@@ -1,0 +1,91 @@
+import { DomainError, MINUTE_MS, type ParsedRouteInput } from '@lidmark/domain';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { readUsers } from '../accounts/users';
+import { runTransaction } from '../database/database';
+import { passwordResetCodes, users } from '../database/schema';
+import type { PublicContext } from '../http/routeTypes';
+import { generateRandomText, hashPassword, hashWithSecret } from './passwords';
+import { replacePassword } from './replacePassword';
+import { clearPasswordAttempts, countAttempt } from './throttle';
+
+const CODE_LENGTH = 8;
+const CODE_LIFETIME_MINUTES = 15;
+const MAX_CODE_ATTEMPTS = 5;
+
+function hashResetCode({ config }: PublicContext, userId: string, code: string): string {
+  return hashWithSecret(config.tokenSecret, `reset:${userId}`, code);
+}
+
+async function findActiveUser({ database }: PublicContext, email: string) {
+  const [user] = await readUsers(database, and(eq(users.email, email), eq(users.status, 'active')));
+  return user;
+}
+
+async function sendResetCode(context: PublicContext, userId: string, email: string) {
+  const code = generateRandomText('0123456789', CODE_LENGTH);
+  const fields = {
+    codeHash: hashResetCode(context, userId, code),
+    attemptCount: 0,
+    expiresAt: context.now + CODE_LIFETIME_MINUTES * MINUTE_MS,
+  };
+  await context.database
+    .insert(passwordResetCodes)
+    .values({ userId, ...fields })
+    .onConflictDoUpdate({ target: passwordResetCodes.userId, set: fields });
+  await context.mailer.sendMail({
+    to: email,
+    subject: 'Your Lidmark reset code',
+    text: [
+      `Your reset code is ${code}`,
+      `Enter it in Lidmark within ${CODE_LIFETIME_MINUTES} minutes to choose a new password.`,
+      'If you did not ask for it, ignore this e-mail. Your password has not changed.',
+    ].join('\n\n'),
+  });
+}
+
+export async function requestPasswordReset(context: PublicContext, email: string): Promise<void> {
+  await countAttempt(context, 'resetRequest', email);
+  const user = await findActiveUser(context, email);
+  if (!user) return;
+  // Not awaited: a slow or failed delivery would reveal that the address has an account.
+  sendResetCode(context, user.id, email).catch((error: unknown) =>
+    context.log.error({ err: error, userId: user.id }, 'Reset code was not sent'),
+  );
+}
+
+/** Counts one attempt at the user's code, and deletes the code when `code` matches it. */
+async function consumeResetCode(context: PublicContext, userId: string, code: string) {
+  const { attemptCount, expiresAt, codeHash } = passwordResetCodes;
+  const isUsersCode = eq(passwordResetCodes.userId, userId);
+  const attempt = await context.database
+    .update(passwordResetCodes)
+    .set({ attemptCount: sql`${attemptCount} + 1` })
+    .where(and(isUsersCode, gt(expiresAt, context.now), lt(attemptCount, MAX_CODE_ATTEMPTS)));
+  if (attempt.rowCount === 0) return false;
+
+  const deletion = await context.database
+    .delete(passwordResetCodes)
+    .where(and(isUsersCode, eq(codeHash, hashResetCode(context, userId, code))));
+  return deletion.rowCount === 1;
+}
+
+export async function resetPassword(
+  context: PublicContext,
+  { email, code, newPassword }: ParsedRouteInput<'resetPassword'>['body'],
+): Promise<void> {
+  await countAttempt(context, 'resetCode', email);
+  const user = await findActiveUser(context, email);
+  if (!user || !(await consumeResetCode(context, user.id, code))) {
+    throw new DomainError('invalid_reset_code', 'The reset code is wrong, used or expired');
+  }
+  const passwordHash = await hashPassword(newPassword);
+  await runTransaction(context.database, (transaction) =>
+    replacePassword(transaction, {
+      user,
+      passwordHash,
+      mustChangePassword: false,
+      now: context.now,
+    }),
+  );
+  await clearPasswordAttempts(context, email);
+}

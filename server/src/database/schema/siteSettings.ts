@@ -1,0 +1,22 @@
+import { COOLING_RULES, DATING_MODES } from '@lidmark/domain';
+import { sql } from 'drizzle-orm';
+import { check, date, pgTable, text } from 'drizzle-orm/pg-core';
+import { isOneOf } from './columns';
+import { defineSyncedColumns, defineSyncedConstraints } from './sync';
+
+export const siteSettings = pgTable(
+  'site_settings',
+  {
+    ...defineSyncedColumns(),
+    datingMode: text({ enum: DATING_MODES }).notNull(),
+    coolingRule: text({ enum: COOLING_RULES }).notNull(),
+    workingDayEnd: text().notNull(),
+    closedDates: date().array().notNull(),
+  },
+  (table) => [
+    ...defineSyncedConstraints('site_settings', table),
+    check('site_settings_id_check', sql`${table.id} = ${table.siteId}`),
+    check('site_settings_dating_mode_check', isOneOf(table.datingMode, DATING_MODES)),
+    check('site_settings_cooling_rule_check', isOneOf(table.coolingRule, COOLING_RULES)),
+  ],
+);

@@ -1,0 +1,40 @@
+import { buildServer } from './buildServer';
+import type { ServerConfig } from './config';
+import { connectDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { systemClock } from './dependencies';
+import { startScheduledJobs } from './jobs/scheduledJobs';
+import { createSmtpMailer } from './mail/mailer';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests and jobs in progress, then closes the database connections. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, listens and starts the scheduled jobs. */
+export async function startServer(config: ServerConfig): Promise<RunningServer> {
+  const database = connectDatabase(config.databaseUrl, {
+    poolSize: config.databasePoolSize,
+    onConnectionError: (error) => server.log.warn({ err: error }, 'Database connection lost'),
+  });
+  const mailer = createSmtpMailer(config.smtp);
+  const dependencies = { config, database, mailer, clock: systemClock };
+  const server = await buildServer(dependencies);
+
+  try {
+    await migrateDatabase(database);
+    const url = await server.listen({ host: config.host, port: config.port });
+    const stopScheduledJobs = startScheduledJobs(dependencies, server.log);
+    return {
+      url,
+      async close() {
+        await Promise.all([server.close(), stopScheduledJobs()]);
+        await database.$client.end();
+      },
+    };
+  } catch (error) {
+    await database.$client.end();
+    throw error;
+  }
+}

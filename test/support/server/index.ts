@@ -1,0 +1,4 @@
+export * from './pullAllRows';
+export * from './testAccounts';
+export * from './testMutations';
+export * from './testServer';
