@@ -63,8 +63,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   });
 
   server.get('/openapi.json', { schema: { hide: true } }, async () => server.swagger());
-  server.get('/health', { logLevel: 'warn' }, async () => ({ status: 'ok' }));
-  server.get('/ready', { logLevel: 'warn' }, async () => {
+  // A load balancer polls these two routes, so they are not logged.
+  server.get('/health', { logLevel: 'silent' }, async () => ({ status: 'ok' }));
+  server.get('/ready', { logLevel: 'silent' }, async () => {
     await database.execute(sql`select 1`);
     return { status: 'ok' };
   });

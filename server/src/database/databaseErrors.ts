@@ -12,7 +12,10 @@ export function unwrapQueryError(error: unknown): unknown {
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {
-  const { code = '', message = '' } = (unwrapQueryError(error) ?? {}) as NodeJS.ErrnoException;
+  const cause = unwrapQueryError(error);
+  // PostgreSQL reports every refused or terminated connection with this severity.
+  if (cause instanceof DatabaseError && cause.severity === 'FATAL') return true;
+  const { code = '', message = '' } = (cause ?? {}) as NodeJS.ErrnoException;
   return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 }
 
