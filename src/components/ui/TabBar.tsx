@@ -39,17 +39,17 @@ function TabButton({ tab, isActive, badgeCount = 0, onPress }: TabButtonProps) {
           size={26}
           color={isRaised ? 'textInverse' : color}
         />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <AppText variant="tabLabel" color="textInverse" allowFontScaling={false}>
-              {badgeCount > 9 ? '9+' : badgeCount}
-            </AppText>
-          </View>
-        )}
       </View>
       <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={1.3}>
         {tab.label}
       </AppText>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="tabLabel" color="textInverse" allowFontScaling={false}>
+            {badgeCount}
+          </AppText>
+        </View>
+      )}
     </AppPressable>
   );
 }
@@ -106,8 +106,9 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: -6,
-    left: 18,
+    top: spacing.md,
+    left: '55%',
+    paddingHorizontal: spacing.xs,
     minWidth: 20,
     height: 20,
     alignItems: 'center',
