@@ -7,10 +7,8 @@ import { createPrintStore } from './printStore';
 import { loadQueueStore } from './queueStore';
 import { createReplicaStore } from './replicaStore';
 import { getActiveSite, loadSessionStore } from './sessionStore';
-import { loadStoredValueStore } from './storedValueStore';
+import { loadStoredValues } from './storedValueStore';
 import { createSyncStore } from './syncStore';
-
-export const PRINTER_CONFIG_KEY = 'printerConfig';
 
 /** Every store of one device. Nothing is global, so a test can run several devices at once. */
 export type AppRuntime = Awaited<ReturnType<typeof loadAppRuntime>>;
@@ -18,12 +16,13 @@ export type AppRuntime = Awaited<ReturnType<typeof loadAppRuntime>>;
 /** Reads the device's stored state. Nothing runs in the background until `start`. */
 export async function loadAppRuntime(services: AppServices) {
   const { storage } = services;
-  const [session, queue, printerConfig, isClockWrong] = await Promise.all([
+  const [session, queue, storedValues] = await Promise.all([
     loadSessionStore(services),
     loadQueueStore(storage),
-    loadStoredValueStore<PrinterConfig | null>(storage, PRINTER_CONFIG_KEY, null),
-    loadStoredValueStore(storage, 'isClockWrong', false),
+    loadStoredValues(storage),
   ]);
+  const printerConfig = storedValues.getStore<PrinterConfig | null>('printerConfig', null);
+  const isClockWrong = storedValues.getStore('isClockWrong', false);
   const replica = createReplicaStore(storage, queue);
   const clock = createClockStore(services);
 
@@ -87,6 +86,7 @@ export async function loadAppRuntime(services: AppServices) {
     sync,
     clock,
     print,
+    storedValues,
     printerConfig,
     isClockWrong,
     dispatcher,

@@ -1,11 +1,29 @@
 import type { z } from 'zod';
 import { authRoutes } from '../accounts/authRoutes';
+import { batchRoutes } from '../batches/routes';
+import { catalogImportRoutes } from '../catalogImport/routes';
+import { overviewRoutes } from '../overview/routes';
+import { recallRoutes } from '../recall/routes';
+import { recordRoutes } from '../records/routes';
+import { reportRoutes } from '../reports/routes';
+import { shoppingRoutes } from '../shopping/routes';
+import { siteRoutes } from '../sites/routes';
 import { syncRoutes } from '../sync/routes';
+import { teamRoutes } from '../team/routes';
 
 /** The HTTP API. The server, the HTTP client and the in-memory fake are all typed by it. */
 export const apiRoutes = {
   ...authRoutes,
   ...syncRoutes,
+  ...teamRoutes,
+  ...siteRoutes,
+  ...batchRoutes,
+  ...catalogImportRoutes,
+  ...overviewRoutes,
+  ...recallRoutes,
+  ...recordRoutes,
+  ...reportRoutes,
+  ...shoppingRoutes,
 };
 
 type ApiRoutes = typeof apiRoutes;

@@ -8,3 +8,4 @@ export * from './schema';
 export * from './status';
 export * from './successorMutations';
 export * from './labelContent';
+export * from './routes';

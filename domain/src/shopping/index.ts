@@ -1,3 +1,4 @@
 export * from './lines';
 export * from './mutations';
 export * from './schema';
+export * from './routes';
