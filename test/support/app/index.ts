@@ -1,0 +1,3 @@
+export * from '../demoTime';
+export * from './interactions';
+export * from './renderApp';

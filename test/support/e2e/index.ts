@@ -1,0 +1,3 @@
+export { expect } from '@playwright/test';
+export { captureScreen } from './captureScreen';
+export { test } from './fixtures';
