@@ -1,0 +1,4 @@
+import type { recallRoutes } from '@lidmark/domain';
+import type { RouteHandlers } from '../http/routeTypes';
+
+export const recallHandlers: RouteHandlers<typeof recallRoutes> = {};
