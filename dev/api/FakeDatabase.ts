@@ -54,11 +54,13 @@ export class FakeDatabase {
   readonly deletionRequests = new Map<string, StoredDeletionRequest>();
   /** Keyed by user id. */
   readonly resetCodes = new Map<string, ResetCode>();
-  /** Keyed by organization id and mutation id. */
+  /** Keyed by user id and mutation id. */
   readonly mutationResults = new Map<string, MutationResult>();
   /** Assign a new value to simulate a restore from a backup. */
   epoch = generateId();
   latestVersion = 0;
+  /** Every site that each user has or had. */
+  private readonly pastSiteIdsByUserId = new Map<string, string[]>();
   private readonly versionsByRowId = new Map<string, number>();
   private readonly accountVersionsByOrgId = new Map<string, number>();
 
@@ -76,11 +78,11 @@ export class FakeDatabase {
   }
 
   getAccountVersion(orgId: string): string {
-    return String(this.accountVersionsByOrgId.get(orgId) ?? 0);
+    return `${this.epoch}.${this.accountVersionsByOrgId.get(orgId) ?? 0}`;
   }
 
   incrementAccountVersion(orgId: string): void {
-    this.accountVersionsByOrgId.set(orgId, Number(this.getAccountVersion(orgId)) + 1);
+    this.accountVersionsByOrgId.set(orgId, (this.accountVersionsByOrgId.get(orgId) ?? 0) + 1);
   }
 
   saveOrganization(organization: Organization): Organization {
@@ -96,6 +98,8 @@ export class FakeDatabase {
   }
 
   saveUser(user: StoredUser): StoredUser {
+    const pastSiteIds = this.pastSiteIdsByUserId.get(user.id) ?? [];
+    this.pastSiteIdsByUserId.set(user.id, [...new Set([...pastSiteIds, ...user.siteIds])]);
     this.users.set(user.id, user);
     this.incrementAccountVersion(user.orgId);
     return user;
@@ -137,13 +141,17 @@ export class FakeDatabase {
   buildAccount(user: StoredUser): Account {
     const organization = this.organizations.get(user.orgId);
     if (!organization) throw new Error(`Organization ${user.orgId} does not exist`);
+    const sites = this.listAccessibleSites(user);
+    const colleagues = this.listUsers(user.orgId).filter(({ id, role }) => {
+      const siteIds = this.pastSiteIdsByUserId.get(id) ?? [];
+      return sites.some((site) => canAccessSite({ role, siteIds }, site.id));
+    });
     return {
       version: this.getAccountVersion(user.orgId),
       user: userSchema.parse(user),
       organization,
-      sites: this.listAccessibleSites(user),
-      // The fake keeps no history of site assignments, so it lists the whole organization.
-      people: this.listUsers(user.orgId).map(({ id, displayName }) => ({ id, displayName })),
+      sites,
+      people: colleagues.map(({ id, displayName }) => ({ id, displayName })),
     };
   }
 }

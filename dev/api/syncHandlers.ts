@@ -85,7 +85,7 @@ function evaluateMutation({ database, user, now }: UserContext, input: { id: str
 
 function applyMutationOnce(context: UserContext, input: { id: string }): MutationResult {
   const { mutationResults } = context.database;
-  const key = `${context.user.orgId}:${input.id}`;
+  const key = `${context.user.id}:${input.id}`;
   const result = mutationResults.get(key) ?? evaluateMutation(context, input);
   // The missing row may still arrive from another phone, so a replay is evaluated again.
   const isRetryable = result.outcome === 'rejected' && result.code === 'not_found';

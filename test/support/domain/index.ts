@@ -1,0 +1,4 @@
+export * from './intents';
+export * from './rowBuilders';
+export * from './TestKitchen';
+export * from './testValues';
