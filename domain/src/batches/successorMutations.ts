@@ -62,7 +62,8 @@ function createSuccessor(
 ): RowChanges {
   assertExpiryInFuture(context, payload.expiresAt);
   const item = requireRow(context, 'items', parent.itemId);
-  const preparedAt = Math.min(payload.preparedAt, context.occurredAt);
+  // A freezing time before the parent's preparedAt would add to the time left at freezing.
+  const preparedAt = Math.min(Math.max(payload.preparedAt, parent.preparedAt), context.occurredAt);
   const expiresAt = Math.min(
     payload.expiresAt,
     calculateSuccessorExpiry(parent, item, action, preparedAt, getDatingRules(context)),

@@ -41,6 +41,10 @@ function reopenList(context: HandlerContext, list: ShoppingList): ShoppingList {
   return { ...list, status: 'open', deleted: false, completedAt: null, updatedAt: context.now };
 }
 
+function isEveryLineChecked({ lines }: ShoppingList): boolean {
+  return lines.length > 0 && lines.every((line) => line.checked);
+}
+
 function isSameLine(left: Pick<ShoppingLine, 'id' | 'itemId'>, right: ShoppingLine): boolean {
   return left.id === right.id || (left.itemId !== null && left.itemId === right.itemId);
 }
@@ -156,9 +160,10 @@ export const shoppingMutations = {
       const checkedLine = { ...line, checked, checkedBy: actor.id, checkedAt: occurredAt };
       const updatedList = { ...replaceLine(list, checkedLine, now), deleted: false };
       if (!checked) return { shoppingLists: [reopenList(context, updatedList)] };
-      const isEveryLineChecked = updatedList.lines.every((current) => current.checked);
       return {
-        shoppingLists: [isEveryLineChecked ? completeList(context, updatedList) : updatedList],
+        shoppingLists: [
+          isEveryLineChecked(updatedList) ? completeList(context, updatedList) : updatedList,
+        ],
       };
     },
   }),
@@ -169,7 +174,13 @@ export const shoppingMutations = {
     apply(context, { listId, lineId }) {
       const list = requireRow(context, 'shoppingLists', listId);
       const lines = list.lines.filter((line) => line.id !== lineId);
-      return { shoppingLists: [{ ...list, lines, updatedAt: context.now }] };
+      const updatedList = { ...list, lines, updatedAt: context.now };
+      const removesLastUncheckedLine = !isEveryLineChecked(list) && isEveryLineChecked(updatedList);
+      return {
+        shoppingLists: [
+          removesLastUncheckedLine ? completeList(context, updatedList) : updatedList,
+        ],
+      };
     },
   }),
 };

@@ -1,0 +1,82 @@
+import { generateId, MINUTE_MS, type CoolingRule } from '@lidmark/domain';
+import { TEST_NOW, TestKitchen } from '../../support/domain';
+
+const logId = generateId();
+
+let kitchen: TestKitchen;
+
+function startCooling(coolingRule: CoolingRule): void {
+  kitchen = new TestKitchen();
+  kitchen.applyIntent({ type: 'site.updateSettings', payload: { coolingRule } });
+  kitchen.applyIntent({
+    type: 'cooling.start',
+    payload: { logId, batchId: null, name: 'Rice', valueC: 75 },
+  });
+}
+
+function attemptReading(
+  minute: number,
+  valueC: number,
+  { note = 'Checked', isFinal = false } = {},
+) {
+  return kitchen.attemptIntent({
+    type: 'cooling.addReading',
+    payload: { logId, valueC, note, isFinal },
+    occurredAt: TEST_NOW + minute * MINUTE_MS,
+  });
+}
+
+test.each<[CoolingRule, [minute: number, valueC: number][], string | null]>([
+  ['singleStage', [[90, 8]], 'pass'],
+  ['singleStage', [[60, 20]], null],
+  ['singleStage', [[91, 4]], 'fail'],
+  ['twoStage', [[120, 21]], null],
+  [
+    'twoStage',
+    [
+      [120, 21],
+      [360, 5],
+    ],
+    'pass',
+  ],
+  ['twoStage', [[121, 5]], 'fail'],
+  [
+    'twoStage',
+    [
+      [100, 20],
+      [361, 5],
+    ],
+    'fail',
+  ],
+])('under rule %s, readings %j give the result %s', (rule, readings, expected) => {
+  startCooling(rule);
+
+  for (const [minute, valueC] of readings) expect(attemptReading(minute, valueC)).toBe('applied');
+
+  expect(kitchen.getRow('coolingLogs', logId).result).toBe(expected);
+});
+
+test('fails a log that is ended before it meets the rule', () => {
+  startCooling('singleStage');
+
+  attemptReading(30, 40, { isFinal: true });
+
+  expect(kitchen.getRow('coolingLogs', logId).result).toBe('fail');
+});
+
+test('needs a note for a fail', () => {
+  startCooling('singleStage');
+
+  expect(attemptReading(95, 12, { note: '' })).toBe('note_required');
+});
+
+test('writes one safety record, which a later reading does not change', () => {
+  startCooling('singleStage');
+
+  attemptReading(60, 7);
+  attemptReading(100, 12);
+
+  expect([...kitchen.rows.records.values()]).toMatchObject([
+    { type: 'cooling', result: 'pass', value: 7 },
+  ]);
+});
