@@ -1,0 +1,98 @@
+import { addCalendarDays, getWeekdayIndex, MINUTE_MS } from '../common';
+import type { CheckSchedule, CheckType, ScheduleRevision } from './schema';
+import {
+  getWorkingDate,
+  getWorkingDayBounds,
+  toWorkingInstant,
+  type WorkingDayRules,
+} from './workingDay';
+
+const OPENS_BEFORE_MS = 60 * MINUTE_MS;
+const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
+
+/** One scheduled time of one schedule. */
+export interface CheckOccurrence {
+  /** Unique among all occurrences. */
+  key: string;
+  scheduleId: string;
+  type: CheckType;
+  /** The target and limits of the revision in force at `scheduledAt`. */
+  target: string;
+  minC: number | null;
+  maxC: number | null;
+  workingDate: string;
+  scheduledAt: number;
+  opensAt: number;
+  overdueAt: number;
+  /** Exclusive. */
+  closesAt: number;
+}
+
+export function getOccurrenceKey(scheduleId: string, scheduledAt: number): string {
+  return `${scheduleId}/${scheduledAt}`;
+}
+
+/** Keyed by instant, because a clock change can map two times of day to the same one. */
+function mapRevisionsByInstant(schedule: CheckSchedule, date: string, rules: WorkingDayRules) {
+  const weekdayIndex = getWeekdayIndex(date);
+  const revisionsByInstant = new Map<number, ScheduleRevision>();
+  schedule.revisions.forEach((revision, index) => {
+    if (revision.archived || !revision.weekdays.includes(weekdayIndex)) return;
+    const effectiveUntil = schedule.revisions[index + 1]?.effectiveFrom ?? Infinity;
+    for (const timeOfDay of revision.timesOfDay) {
+      const instant = toWorkingInstant(date, timeOfDay, rules);
+      if (instant >= revision.effectiveFrom && instant < effectiveUntil) {
+        revisionsByInstant.set(instant, revision);
+      }
+    }
+  });
+  return revisionsByInstant;
+}
+
+/** Lists the occurrences of `schedule` on the working day `date` in order, closed or not. */
+export function listOccurrences(
+  schedule: CheckSchedule,
+  date: string,
+  rules: WorkingDayRules,
+): CheckOccurrence[] {
+  const entries = [...mapRevisionsByInstant(schedule, date, rules)].sort(([a], [b]) => a - b);
+  if (entries.length === 0) return [];
+  const { endsAt } = getWorkingDayBounds(date, rules);
+  return entries.map(([scheduledAt, { target, minC, maxC }], index) => {
+    const overdueAt = scheduledAt + OVERDUE_AFTER_MS;
+    const nextOpensAt = (entries[index + 1]?.[0] ?? Infinity) - OPENS_BEFORE_MS;
+    return {
+      key: getOccurrenceKey(schedule.id, scheduledAt),
+      scheduleId: schedule.id,
+      type: schedule.type,
+      target,
+      minC,
+      maxC,
+      workingDate: date,
+      scheduledAt,
+      opensAt: scheduledAt - OPENS_BEFORE_MS,
+      overdueAt,
+      // Without the lower bound, an hourly check would close at the very time that it is due.
+      closesAt: Math.min(endsAt, Math.max(nextOpensAt, overdueAt)),
+    };
+  });
+}
+
+/** True when `scheduledAt` is an occurrence of `schedule` whose window contains `instant`. */
+export function isInsideCheckWindow(
+  schedule: CheckSchedule,
+  scheduledAt: number,
+  instant: number,
+  rules: WorkingDayRules,
+): boolean {
+  const date = getWorkingDate(scheduledAt, rules);
+  // A clock change can move the last occurrence of a working day past that day's end.
+  return [date, addCalendarDays(date, -1)]
+    .flatMap((workingDate) => listOccurrences(schedule, workingDate, rules))
+    .some(
+      (occurrence) =>
+        occurrence.scheduledAt === scheduledAt &&
+        instant >= occurrence.opensAt &&
+        instant < occurrence.closesAt,
+    );
+}
