@@ -1,0 +1,4 @@
+import type { recallRoutes } from '@lidmark/domain';
+import type { FakeHandlers } from './handlerTypes';
+
+export const recallHandlers: FakeHandlers<typeof recallRoutes> = {};

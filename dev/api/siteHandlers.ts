@@ -1,0 +1,4 @@
+import type { siteRoutes } from '@lidmark/domain';
+import type { FakeHandlers } from './handlerTypes';
+
+export const siteHandlers: FakeHandlers<typeof siteRoutes> = {};
