@@ -9,11 +9,6 @@ const BACKGROUND_COLOR = '#FFF8E7';
 const APPLICATION_ID = 'app.lidmark';
 const ASYNC_STORAGE_SIZE_MB = 256;
 
-// Expo's CLI sets NODE_ENV to production whenever it bundles a release. A development build needs
-// no address: it receives the configuration from Metro.
-const isRelease = process.env.NODE_ENV === 'production';
-const apiUrl = isRelease ? parseApiUrl(process.env.API_URL, { isRelease }) : process.env.API_URL;
-
 const config: ExpoConfig = {
   name: 'Lidmark',
   slug: 'lidmark',
@@ -23,7 +18,6 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'light',
-  extra: { apiUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -80,4 +74,10 @@ function withAsyncStorageSize(baseConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withAsyncStorageSize(config);
+// A function, because Expo's CLI loads this module once, before it sets NODE_ENV for a release.
+export default function buildConfig(): ExpoConfig {
+  const isRelease = process.env.NODE_ENV === 'production';
+  // A development build compiles without an address and receives one from Metro.
+  const apiUrl = isRelease ? parseApiUrl(process.env.API_URL, { isRelease }) : process.env.API_URL;
+  return withAsyncStorageSize({ ...config, extra: { apiUrl } });
+}
