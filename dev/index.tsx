@@ -3,10 +3,8 @@ import '@expo/metro-runtime';
 import { previewOptions } from './preview/previewOptions';
 import { registerRootComponent } from 'expo';
 import { AppRoot } from '../src/AppRoot';
-import {
-  defineCurrentlyFocusedInput,
-  preventScrollingOfClippedViews,
-} from './preview/browserAdapters';
+import './preview/app.css';
+import { defineCurrentlyFocusedInput } from './preview/browserAdapters';
 import { createPreviewDevice } from './preview/createPreviewDevice';
 import { PreviewShell } from './preview/panel/PreviewShell';
 import { simulateFontScale } from './preview/simulateFontScale';
@@ -15,7 +13,6 @@ const MIN_PANEL_WINDOW_WIDTH = 900;
 
 async function startApp(): Promise<void> {
   defineCurrentlyFocusedInput();
-  preventScrollingOfClippedViews();
   if (previewOptions.fontScale) simulateFontScale(Number(previewOptions.fontScale));
   const device = await createPreviewDevice(previewOptions);
   window.lidmark = device;

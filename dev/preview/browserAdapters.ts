@@ -36,16 +36,3 @@ export function persistStorage(storage: MemoryStorage, storageKey: string): void
 export function defineCurrentlyFocusedInput(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }
-
-/**
- * A browser scrolls even an `overflow: hidden` element to reveal the focused control, which
- * displaces a sheet that is still sliding in. A phone never scrolls such a view.
- */
-export function preventScrollingOfClippedViews(): void {
-  function handleScroll({ target }: Event) {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
-      target.scrollTop = 0;
-    }
-  }
-  document.addEventListener('scroll', handleScroll, { capture: true });
-}
