@@ -13,6 +13,10 @@ export function isManager(actor: Actor): boolean {
   return actor.role !== 'staff';
 }
 
+export function isAdministrator(actor: Actor): boolean {
+  return actor.role === 'admin';
+}
+
 export function hasPermission(actor: Actor, permission: Permission): boolean {
   return isManager(actor) || actor.permissions.includes(permission);
 }
@@ -35,7 +39,7 @@ export function assertManager(actor: Actor): void {
 }
 
 export function assertAdministrator(actor: Actor): void {
-  if (actor.role !== 'admin') {
+  if (!isAdministrator(actor)) {
     throw new DomainError('forbidden', `User ${actor.id} lacks role admin`);
   }
 }

@@ -1,3 +1,4 @@
+export * from './administration';
 export * from './mutations';
 export * from './schema';
 export * from './routes';

@@ -1,1 +1,3 @@
+export * from './peopleRules';
 export * from './routes';
+export * from './schema';

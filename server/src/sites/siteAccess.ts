@@ -1,12 +1,12 @@
 import { canAccessSite, compareKeys, DomainError, toSearchKey, type Site } from '@lidmark/domain';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { prepareStatement } from '../database/database';
+import { prepareStatement, type Queryable } from '../database/database';
 import { buildJsonObject } from '../database/json';
 import { sites } from '../database/schema';
 import type { UserContext } from '../http/routeTypes';
 import { getUtcOffsets } from './utcOffsets';
 
-type SiteAccessContext = Pick<UserContext, 'database' | 'user' | 'now'>;
+type SiteAccessContext = Pick<UserContext, 'user' | 'now'> & { database: Queryable };
 
 export function toSite(row: typeof sites.$inferSelect, now: number): Site {
   return { ...row, utcOffsets: getUtcOffsets(row.timezone, now) };
