@@ -1,0 +1,32 @@
+import { SubmitButton } from '../../../src/components/app/SubmitButton';
+import { PasswordChangeFields } from '../../../src/components/auth/PasswordChangeFields';
+import { usePasswordChangeForm } from '../../../src/components/auth/usePasswordChangeForm';
+import {
+  AppText,
+  navigateBack,
+  ScreenLayout,
+  useUnsavedChangesGuard,
+} from '../../../src/components/ui';
+
+export default function ChangePasswordScreen() {
+  const { form, submit } = usePasswordChangeForm(handleChanged);
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  function handleChanged() {
+    allowLeaving();
+    navigateBack();
+  }
+
+  return (
+    <ScreenLayout
+      title="Change password"
+      footer={<SubmitButton label="Save password" submit={submit} />}
+    >
+      <AppText color="textSecondary">
+        You stay signed in here, and are signed out on every other device.
+      </AppText>
+      <PasswordChangeFields form={form} submit={submit} currentPasswordLabel="Current password" />
+      {discardSheet}
+    </ScreenLayout>
+  );
+}
