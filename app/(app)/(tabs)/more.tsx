@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { listMoreSections } from '../../../src/components/settings/moreLinks';
 import { SignOutButton } from '../../../src/components/settings/SignOutButton';
-import { PersonAvatar } from '../../../src/components/sharedDevice/PersonAvatar';
+import { PersonAvatar } from '../../../src/components/team/PersonAvatar';
 import { SwitchUserButton } from '../../../src/components/sharedDevice/SwitchUserButton';
 import { ROLE_TEXT } from '../../../src/components/team/teamText';
 import {
@@ -26,7 +26,7 @@ export default function MoreScreen() {
     <ScreenLayout variant="tab" title="More" headerAction={<SwitchUserButton />}>
       <ListGroup>
         <ListItem
-          leading={<PersonAvatar displayName={displayName} />}
+          leading={<PersonAvatar name={displayName} />}
           title={displayName}
           subtitle={`${ROLE_TEXT[role].name} · ${site.name}`}
           onPress={() => router.navigate('/settings/profile')}

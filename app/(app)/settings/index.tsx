@@ -5,7 +5,7 @@ import { CheckAlertsRow } from '../../../src/components/settings/CheckAlertsRow'
 import { DataDeletionRow } from '../../../src/components/settings/DataDeletionRow';
 import { DayCountDatingRow } from '../../../src/components/settings/DayCountDatingRow';
 import { SignOutButton } from '../../../src/components/settings/SignOutButton';
-import { PersonAvatar } from '../../../src/components/sharedDevice/PersonAvatar';
+import { PersonAvatar } from '../../../src/components/team/PersonAvatar';
 import { DeletionRequestsRow } from '../../../src/components/team/DeletionRequestsRow';
 import {
   AppText,
@@ -31,7 +31,7 @@ export default function SettingsScreen() {
     <ScreenLayout title="Settings">
       <ListGroup>
         <ListItem
-          leading={<PersonAvatar displayName={user.displayName} />}
+          leading={<PersonAvatar name={user.displayName} />}
           title={user.displayName}
           subtitle={user.email}
           onPress={() => router.navigate('/settings/profile')}
