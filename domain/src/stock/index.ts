@@ -1,1 +1,4 @@
-export {};
+export * from './filters';
+export { calculateItemStock, type ItemStock, type StockRows } from './itemStock';
+export * from './lowStock';
+export * from './summary';
