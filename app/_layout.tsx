@@ -40,6 +40,9 @@ export default function RootLayout() {
               <Stack.Protected guard={phase === 'passwordChange'}>
                 <Stack.Screen name="(auth)/choose-password" />
               </Stack.Protected>
+              <Stack.Protected guard={phase === 'pinSetup'}>
+                <Stack.Screen name="(auth)/choose-pin" />
+              </Stack.Protected>
               <Stack.Protected guard={phase === 'firstSync'}>
                 <Stack.Screen name="(auth)/first-sync" />
               </Stack.Protected>

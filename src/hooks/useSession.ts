@@ -1,12 +1,12 @@
 import type { Account, Site, User } from '@lidmark/domain';
 import { createContext, use, useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getActiveAccount } from '../stores/sessionStore';
+import { getActiveAccount, isPinSetupRequired } from '../stores/sessionStore';
 import { useAppRuntime } from './useAppRuntime';
 
 export type Session =
   | { phase: 'signedOut' | 'locked' }
-  | { phase: 'passwordChange' | 'firstSync'; account: Account }
+  | { phase: 'passwordChange' | 'pinSetup' | 'firstSync'; account: Account }
   | { phase: 'ready'; account: Account; site: Site };
 
 /**
@@ -20,15 +20,17 @@ export function useSessionFromStores(): Session {
   const { session, replica } = useAppRuntime();
   const account = useStore(session, getActiveAccount);
   const hasAccounts = useStore(session, (state) => state.accounts.length > 0);
+  const needsPin = useStore(session, isPinSetupRequired);
   const syncedSiteId = useStore(replica, (state) =>
     state.syncedAt === null ? undefined : state.site?.id,
   );
   return useMemo(() => {
     if (!account) return { phase: hasAccounts ? 'locked' : 'signedOut' };
     if (account.user.mustChangePassword) return { phase: 'passwordChange', account };
+    if (needsPin) return { phase: 'pinSetup', account };
     const site = account.sites.find(({ id }) => id === syncedSiteId);
     return site ? { phase: 'ready', account, site } : { phase: 'firstSync', account };
-  }, [account, hasAccounts, syncedSiteId]);
+  }, [account, hasAccounts, needsPin, syncedSiteId]);
 }
 
 export function useAccount(): Account {

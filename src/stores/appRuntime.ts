@@ -2,6 +2,7 @@ import type { PrinterConfig } from '@lidmark/domain';
 import type { AppServices } from '../services/AppServices';
 import type { Unsubscribe } from '../services/device/interfaces';
 import { createClockStore } from './clockStore';
+import { IdleLock } from './IdleLock';
 import { createMutationDispatcher } from './mutationDispatcher';
 import { createPrintStore } from './printStore';
 import { loadQueueStore } from './queueStore';
@@ -25,6 +26,7 @@ export async function loadAppRuntime(services: AppServices) {
   const isClockWrong = storedValues.getStore('isClockWrong', false);
   const replica = createReplicaStore(storage, queue);
   const clock = createClockStore(services);
+  const idleLock = new IdleLock(session, services);
 
   function openActiveSite(): Promise<void> {
     const state = session.getState();
@@ -67,12 +69,16 @@ export async function loadAppRuntime(services: AppServices) {
     printerConfig,
     isClockWrong,
     dispatcher,
+    storedValues,
+    getCurrentTime: () => services.getCurrentTime(),
   });
 
   function startRuntime(): Unsubscribe {
     const stopTicking = clock.getState().startTicking();
     const stopSyncing = scheduler.start(services);
+    const stopIdleLock = idleLock.start();
     return () => {
+      stopIdleLock();
       stopTicking();
       stopSyncing();
     };
@@ -85,6 +91,7 @@ export async function loadAppRuntime(services: AppServices) {
     replica,
     sync,
     clock,
+    idleLock,
     print,
     storedValues,
     printerConfig,

@@ -19,6 +19,9 @@ export interface MutationScope {
   siteId: string;
 }
 
+/** A derived `id` makes an action take effect once, even when it is repeated on another device. */
+export type DispatchedIntent = MutationIntent & { id?: string };
+
 export interface MutationDispatcher {
   /** Returns the rows as they would be after `intents`, or throws `DomainError`. */
   previewMutations(scope: MutationScope, intents: readonly MutationIntent[]): ReadonlyRowMaps;
@@ -26,7 +29,7 @@ export interface MutationDispatcher {
    * Queues all of `intents` or none, rejecting with `DomainError` or `StorageError`. It resolves
    * once they are stored and shown, and never waits for the server.
    */
-  dispatchMutations(scope: MutationScope, intents: readonly MutationIntent[]): Promise<void>;
+  dispatchMutations(scope: MutationScope, intents: readonly DispatchedIntent[]): Promise<void>;
 }
 
 interface Dependencies {
@@ -40,12 +43,12 @@ export function createMutationDispatcher(dependencies: Dependencies): MutationDi
   const { queue, replica } = dependencies;
   const runSerially = createSerialQueue();
 
-  function draftMutations({ actor, siteId }: MutationScope, intents: readonly MutationIntent[]) {
+  function draftMutations({ actor, siteId }: MutationScope, intents: readonly DispatchedIntent[]) {
     const { site, rows } = replica.getState();
     const now = dependencies.getCurrentTime();
     const draft = new RowDraft(rows);
     const mutations = intents.map((intent): Mutation => {
-      const parsed = parseMutation({ ...intent, id: generateId(), siteId, occurredAt: now });
+      const parsed = parseMutation({ id: generateId(), ...intent, siteId, occurredAt: now });
       const mutation = stampMutation(draft.rows, parsed, now);
       // The rows of another site are not in memory, so only the server can check its mutations.
       if (site?.id === siteId) draft.applyMutation(mutation, actor, site);

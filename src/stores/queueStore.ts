@@ -12,6 +12,7 @@ export interface QueueState {
   /** Every author's and site's entries, in the order in which they were made. */
   entries: readonly QueueEntry[];
   unreadableChunkCount: number;
+  deleteUnreadableChunks(): Promise<void>;
   /** Stores all of `mutations` in one write, or rejects with `StorageError` and stores none. */
   enqueueMutations(mutations: readonly Mutation[], author: Actor): Promise<void>;
   /** Resolves to whether any entry changed. */
@@ -34,7 +35,13 @@ export async function loadQueueStore(storage: KeyValueStorage): Promise<QueueSto
 
     return {
       entries: stored.entries,
-      unreadableChunkCount: stored.unreadableChunkCount,
+      unreadableChunkCount: stored.unreadableChunkIndexes.length,
+
+      async deleteUnreadableChunks() {
+        for (const index of stored.unreadableChunkIndexes)
+          await writeQueueChunk(storage, index, []);
+        set({ unreadableChunkCount: 0 });
+      },
 
       enqueueMutations: (mutations, author) =>
         runSerially(async () => {

@@ -22,6 +22,8 @@ export interface ReplicaState {
   site: Site | null;
   /** What the screens show: the server's rows with the unconfirmed queue entries on top. */
   rows: ReadonlyRowMaps;
+  /** The rows as last pulled. A dispatch does not change them. */
+  serverRows: ReadonlyRowMaps;
   cursor: string | undefined;
   /** Server time of the last complete pull; null until the first sync has finished. */
   syncedAt: number | null;
@@ -47,6 +49,7 @@ export function createReplicaStore(storage: KeyValueStorage, queue: QueueStore):
   const closedState = {
     site: null,
     rows: createRowMaps(),
+    serverRows: createRowMaps(),
     cursor: undefined,
     syncedAt: null,
     downloadProgress: 0,
@@ -61,6 +64,7 @@ export function createReplicaStore(storage: KeyValueStorage, queue: QueueStore):
       set({
         site,
         rows: hasNewRows ? overlayEntries(source.rows, queue.getState().entries, site) : get().rows,
+        serverRows: source.rows,
         cursor: source.position.cursor,
         syncedAt: source.position.syncedAt,
         downloadProgress: calculateDownloadProgress(source),

@@ -2,6 +2,7 @@ import type { Account, Credentials, Site } from '@lidmark/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '../services/AppServices';
 import { AuthorizedApi, type SessionEndReason } from '../services/session/AuthorizedApi';
+import { PinVault, type PinCheck } from '../services/session/PinVault';
 import { readVersionedJson, writeVersionedJson } from '../services/storage/versionedJson';
 import { createSerialQueue } from '../utils/serialQueue';
 
@@ -10,18 +11,25 @@ const STORAGE_KEY = 'session';
 interface StoredSession {
   /** Everyone who is signed in on this device. */
   accounts: Account[];
+  /** Null when nobody is signed in, or while a shared device shows its name picker. */
+  activeUserId: string | null;
   siteIdByUserId: Record<string, string>;
+  /** The users who can unlock the device with a PIN. The others need their password. */
+  pinUserIds: string[];
 }
 
 export interface SessionState extends StoredSession {
-  /** Null when nobody is signed in, or while a shared device shows its name picker. */
-  activeUserId: string | null;
   /** Why the server ended the active user's session, until the next sign-in. */
   endReason: SessionEndReason | null;
   authorizedApi: AuthorizedApi;
+  /** Also deletes the user's PIN, so that a forgotten one can be replaced. */
   signIn(credentials: Credentials): Promise<void>;
   signOut(userId: string): Promise<void>;
-  setActiveUser(userId: string | null): void;
+  /** Sets the active user's PIN. */
+  setPin(pin: string): Promise<void>;
+  /** Shows the name picker. */
+  lockDevice(): Promise<void>;
+  unlockDevice(userId: string, pin: string): Promise<PinCheck>;
   selectSite(siteId: string): Promise<void>;
   /** Replaces the cached copy of a signed-in user's account. */
   updateAccount(account: Account): Promise<void>;
@@ -41,10 +49,31 @@ export function getActiveSite(state: SessionState): Site | undefined {
   return account.sites.find((site) => site.id === siteId) ?? account.sites[0];
 }
 
+export function isSharedDevice({ accounts }: Pick<SessionState, 'accounts'>): boolean {
+  return accounts.length > 1;
+}
+
+export function isPinSetupRequired(state: SessionState): boolean {
+  const { activeUserId, pinUserIds } = state;
+  return isSharedDevice(state) && activeUserId !== null && !pinUserIds.includes(activeUserId);
+}
+
+async function readStoredSession({ storage }: AppServices): Promise<StoredSession> {
+  const session: StoredSession = {
+    accounts: [],
+    activeUserId: null,
+    siteIdByUserId: {},
+    pinUserIds: [],
+    ...(await readVersionedJson<StoredSession>(storage, STORAGE_KEY)),
+  };
+  // The stored lock also holds for a last remaining account, whose colleague has just signed out.
+  return isSharedDevice(session) ? { ...session, activeUserId: null } : session;
+}
+
 export async function loadSessionStore(services: AppServices): Promise<SessionStore> {
   const { api, storage, secureStorage } = services;
-  const stored = await readVersionedJson<StoredSession>(storage, STORAGE_KEY);
-  const [firstAccount, ...otherAccounts] = stored?.accounts ?? [];
+  const storedSession = await readStoredSession(services);
+  const pinVault = new PinVault(secureStorage, services.getRandomBytes);
   const runSerially = createSerialQueue();
 
   return createStore((set, get) => {
@@ -52,8 +81,9 @@ export async function loadSessionStore(services: AppServices): Promise<SessionSt
     function updateSession(changes: Partial<SessionState>): Promise<void> {
       set(changes);
       return runSerially(() => {
-        const { accounts, siteIdByUserId } = get();
-        return writeVersionedJson(storage, STORAGE_KEY, { accounts, siteIdByUserId });
+        const { accounts, activeUserId, siteIdByUserId, pinUserIds } = get();
+        const session: StoredSession = { accounts, activeUserId, siteIdByUserId, pinUserIds };
+        return writeVersionedJson(storage, STORAGE_KEY, session);
       });
     }
 
@@ -61,46 +91,66 @@ export async function loadSessionStore(services: AppServices): Promise<SessionSt
       return get().accounts.filter((account) => account.user.id !== userId);
     }
 
-    function removeAccount(userId: string, endReason: SessionEndReason | null): Promise<void> {
-      const isActive = get().activeUserId === userId;
-      return updateSession({
-        accounts: listOtherAccounts(userId),
-        ...(isActive ? { activeUserId: null, endReason } : {}),
-      });
+    function listOtherPinUserIds(userId: string): string[] {
+      return get().pinUserIds.filter((id) => id !== userId);
     }
 
-    const authorizedApi: AuthorizedApi = new AuthorizedApi(
-      api,
-      secureStorage,
-      async (userId, reason) => {
-        await removeAccount(userId, reason);
-        await authorizedApi.deleteTokens(userId);
-      },
-    );
+    /** The secrets are deleted even when storage refuses the session's write. */
+    async function removeAccount(userId: string, endReason: SessionEndReason | null) {
+      const isActive = get().activeUserId === userId;
+      await Promise.all([
+        updateSession({
+          accounts: listOtherAccounts(userId),
+          pinUserIds: listOtherPinUserIds(userId),
+          ...(isActive ? { activeUserId: null, endReason } : {}),
+        }),
+        pinVault.deletePin(userId),
+        endReason ? authorizedApi.deleteTokens(userId) : authorizedApi.revokeTokens(userId),
+      ]);
+    }
+
+    const authorizedApi: AuthorizedApi = new AuthorizedApi(api, secureStorage, removeAccount);
 
     return {
-      accounts: stored?.accounts ?? [],
-      siteIdByUserId: stored?.siteIdByUserId ?? {},
-      activeUserId: firstAccount && otherAccounts.length === 0 ? firstAccount.user.id : null,
+      ...storedSession,
       endReason: null,
       authorizedApi,
 
       async signIn(credentials) {
         const { account, ...tokens } = await api.callRoute('login', { body: credentials });
-        await authorizedApi.saveTokens(account.user.id, tokens);
+        const userId = account.user.id;
+        await authorizedApi.saveTokens(userId, tokens);
+        await pinVault.deletePin(userId);
         await updateSession({
-          accounts: [...listOtherAccounts(account.user.id), account],
-          activeUserId: account.user.id,
+          accounts: [...listOtherAccounts(userId), account],
+          pinUserIds: listOtherPinUserIds(userId),
+          activeUserId: userId,
           endReason: null,
         });
       },
 
-      async signOut(userId) {
-        await removeAccount(userId, null);
-        await authorizedApi.revokeTokens(userId);
+      signOut: (userId) => removeAccount(userId, null),
+
+      async setPin(pin) {
+        const userId = get().activeUserId;
+        if (userId === null) return;
+        await pinVault.savePin(userId, pin);
+        await updateSession({ pinUserIds: [...listOtherPinUserIds(userId), userId] });
       },
 
-      setActiveUser: (activeUserId) => set({ activeUserId, endReason: null }),
+      lockDevice: () => updateSession({ activeUserId: null }),
+
+      async unlockDevice(userId, pin) {
+        const check = await pinVault.checkPin(userId, pin);
+        // The server can end the user's session while the PIN is being checked.
+        if (!get().pinUserIds.includes(userId))
+          return { isCorrect: false, remainingAttemptCount: 0 };
+        if (check.isCorrect) await updateSession({ activeUserId: userId, endReason: null });
+        else if (check.remainingAttemptCount === 0) {
+          await updateSession({ pinUserIds: listOtherPinUserIds(userId) });
+        }
+        return check;
+      },
 
       async selectSite(siteId) {
         const { activeUserId, siteIdByUserId } = get();
@@ -116,7 +166,12 @@ export async function loadSessionStore(services: AppServices): Promise<SessionSt
         }),
 
       async refreshAccount(userId) {
-        await get().updateAccount(await authorizedApi.callRoute(userId, 'getAccount', {}));
+        const account = await authorizedApi.callRoute(userId, 'getAccount', {});
+        // A locked device polls its accounts, and an unchanged one needs no write or render.
+        const cachedAccount = get().accounts.find(({ user }) => user.id === userId);
+        if (JSON.stringify(account) !== JSON.stringify(cachedAccount)) {
+          await get().updateAccount(account);
+        }
       },
     };
   });

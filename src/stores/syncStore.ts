@@ -1,11 +1,13 @@
-import { hasErrorCode, MAX_CLOCK_SKEW_MS } from '@lidmark/domain';
+import { assertManager, hasErrorCode, MAX_CLOCK_SKEW_MS } from '@lidmark/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NetworkError } from '../services/api/Api';
 import type { AppServices } from '../services/AppServices';
 import { StorageError } from '../services/storage/versionedJson';
-import { isRetryable } from '../services/sync/queueEntry';
+import { isPending, isRetryable } from '../services/sync/queueEntry';
 import { SyncScheduler } from '../services/sync/SyncScheduler';
+import { getActiveAccount } from './sessionStore';
 import type { StoredValueStore } from './storedValueStore';
+import { listSenderIds } from './sync/QueuePusher';
 import type { SyncContext } from './sync/SyncContext';
 import { SyncCycle } from './sync/SyncCycle';
 
@@ -20,6 +22,8 @@ export interface SyncState {
   retryEntries(mutationIds: readonly string[]): Promise<void>;
   /** Removes the rejected entries among `mutationIds`. */
   dismissEntries(mutationIds: readonly string[]): Promise<void>;
+  /** Rolls back a pending entry whose author cannot send it. The active user must be a manager. */
+  removeHeldEntry(mutationId: string): Promise<void>;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -87,6 +91,19 @@ export function createSyncStore(dependencies: Dependencies): SyncStore {
         .updateEntries(({ mutation, state }) =>
           mutationIds.includes(mutation.id) && state.status === 'rejected' ? null : undefined,
         );
+    },
+
+    async removeHeldEntry(mutationId) {
+      const account = getActiveAccount(session.getState());
+      if (!account) return;
+      assertManager(account.user);
+      const senderIds = listSenderIds(session.getState());
+      await queue.getState().updateEntries((entry) => {
+        const isHeld = isPending(entry) && !senderIds.has(entry.author.id);
+        return isHeld && entry.mutation.id === mutationId ? null : undefined;
+      });
+      replica.getState().rebuildRows();
+      get().scheduler.requestSync();
     },
   }));
 }

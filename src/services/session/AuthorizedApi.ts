@@ -8,6 +8,7 @@ import {
 } from '@lidmark/domain';
 import type { Api } from '../api/Api';
 import type { SecureStorage } from '../storage/interfaces';
+import { readVersionedJson, writeVersionedJson } from '../storage/versionedJson';
 
 /** Why the server ended a session. */
 export type SessionEndReason = 'disabled' | 'unauthenticated';
@@ -28,7 +29,7 @@ export class AuthorizedApi {
   ) {}
 
   async saveTokens(userId: string, tokens: TokenPair): Promise<void> {
-    await this.secureStorage.setItem(getTokenKey(userId), JSON.stringify(tokens));
+    await writeVersionedJson(this.secureStorage, getTokenKey(userId), tokens);
     this.tokensByUserId.set(userId, tokens);
   }
 
@@ -71,11 +72,9 @@ export class AuthorizedApi {
 
   private async loadTokens(userId: string): Promise<TokenPair | undefined> {
     if (!this.tokensByUserId.has(userId)) {
-      const text = await this.secureStorage.getItem(getTokenKey(userId));
+      const tokens = await readVersionedJson<TokenPair>(this.secureStorage, getTokenKey(userId));
       // A refresh may have stored newer tokens during the read.
-      if (text && !this.tokensByUserId.has(userId)) {
-        this.tokensByUserId.set(userId, JSON.parse(text) as TokenPair);
-      }
+      if (tokens && !this.tokensByUserId.has(userId)) this.tokensByUserId.set(userId, tokens);
     }
     return this.tokensByUserId.get(userId);
   }
@@ -101,9 +100,14 @@ export class AuthorizedApi {
   }
 
   private async rotateTokens(userId: string, refusedTokens: TokenPair): Promise<TokenPair> {
-    const tokens = await this.requestTokens(refusedTokens);
-    const hasSignedOutMeanwhile = this.tokensByUserId.get(userId) !== refusedTokens;
-    if (!hasSignedOutMeanwhile) await this.saveTokens(userId, tokens);
+    // After a sign-out or a new sign-in, the outcome concerns a session that the device has left.
+    const isSameSession = () => this.tokensByUserId.get(userId) === refusedTokens;
+    try {
+      const tokens = await this.requestTokens(refusedTokens);
+      if (isSameSession()) await this.saveTokens(userId, tokens);
+    } catch (error) {
+      if (isSameSession()) throw error;
+    }
     return this.requireTokens(userId);
   }
 }

@@ -9,7 +9,7 @@ export class StorageError extends Error {
 }
 
 export async function writeVersionedJson(
-  storage: KeyValueStorage,
+  storage: Pick<KeyValueStorage, 'setItem'>,
   key: string,
   value: unknown,
 ): Promise<void> {
@@ -32,7 +32,7 @@ export function parseVersionedJson<Value>(text: string | null | undefined): Valu
 }
 
 export async function readVersionedJson<Value>(
-  storage: KeyValueStorage,
+  storage: Pick<KeyValueStorage, 'getItem'>,
   key: string,
 ): Promise<Value | undefined> {
   return parseVersionedJson<Value>(await storage.getItem(key));

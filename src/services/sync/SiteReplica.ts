@@ -47,6 +47,12 @@ export function deleteReplicasExcept(storage: KeyValueStorage, siteIds: Readonly
   );
 }
 
+/** Returns those of `siteIds` whose first sync has finished on this device. */
+export async function listDownloadedSiteIds(storage: KeyValueStorage, siteIds: readonly string[]) {
+  const texts = await storage.getItems(siteIds.map((siteId) => `${KEY_PREFIX}${siteId}/manifest`));
+  return siteIds.filter((_siteId, index) => parseVersionedJson<Manifest>(texts[index])?.syncedAt);
+}
+
 /**
  * The server's rows for one site, in memory and in storage. `save` writes the changed chunks and
  * then the manifest with the cursor, so after a crash the next pull repeats whatever is missing.

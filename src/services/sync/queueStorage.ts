@@ -9,8 +9,8 @@ export const ENTRIES_PER_CHUNK = 25;
 
 export interface StoredQueue {
   entries: QueueEntry[];
-  /** Unreadable chunks stay in storage untouched. */
-  unreadableChunkCount: number;
+  /** Unreadable chunks stay in storage until the user has been told. */
+  unreadableChunkIndexes: number[];
   nextChunkIndex: number;
 }
 
@@ -23,7 +23,7 @@ export async function readQueue(storage: KeyValueStorage): Promise<StoredQueue> 
   const chunks = texts.map((text) => parseVersionedJson<QueueEntry[]>(text));
   return {
     entries: chunks.flatMap((chunk) => chunk ?? []),
-    unreadableChunkCount: chunks.filter((chunk) => chunk === undefined).length,
+    unreadableChunkIndexes: chunkIndexes.filter((_index, position) => !chunks[position]),
     nextChunkIndex: (chunkIndexes.at(-1) ?? -1) + 1,
   };
 }

@@ -1,4 +1,10 @@
-import { LIMITS, listMutationRows, listWrittenRows, type RowReference } from '@lidmark/domain';
+import {
+  LIMITS,
+  listMutationRows,
+  listWrittenRows,
+  type Mutation,
+  type RowReference,
+} from '@lidmark/domain';
 import { isPending, type QueueEntry } from './queueEntry';
 
 // One UTF-16 code unit takes at most 3 bytes of UTF-8; the margin covers the envelope.
@@ -6,6 +12,12 @@ const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.jsonBodyBytes / 3) - 1000;
 
 function toRowKey({ table, id }: RowReference): string {
   return `${table}/${id}`;
+}
+
+/** Every site has default settings, so a mutation that only reads them does not depend on them. */
+function listRequiredRows(mutation: Mutation): RowReference[] {
+  const namedRows = listMutationRows(mutation).filter(({ table }) => table !== 'siteSettings');
+  return [...listWrittenRows(mutation), ...namedRows];
 }
 
 /**
@@ -22,7 +34,7 @@ export function partitionPendingEntries(
   for (const entry of entries.filter(isPending)) {
     const needsHeldRow =
       heldRowKeys.size > 0 &&
-      listMutationRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
+      listRequiredRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
     if (senderIds.has(entry.author.id) && !needsHeldRow) {
       sendable.push(entry);
     } else {

@@ -48,7 +48,9 @@ export class QueuePusher {
         if (hasErrorCode(error, 'server_error', 'invalid_request', 'payload_too_large')) {
           // Halving the request isolates the mutation that the server cannot process.
           if (entries.length > 1) maxCount = Math.ceil(entries.length / 2);
-          else if (!(await this.rejectAfterRepeatedErrors(firstEntry))) throw error;
+          else if (await this.rejectAfterRepeatedErrors(firstEntry))
+            maxCount = LIMITS.mutationsPerPush;
+          else throw error;
           continue;
         }
         if (hasErrorCode(error, 'password_change_required')) {

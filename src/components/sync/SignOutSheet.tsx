@@ -1,0 +1,40 @@
+import { formatCount } from '@lidmark/domain';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { usePendingCount } from '../../hooks/usePendingCount';
+import { useUser } from '../../hooks/useSession';
+import { runAction } from '../../utils/runAction';
+import { AlertBanner, ConfirmSheet } from '../ui';
+
+interface SignOutSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
+  const { session } = useAppRuntime();
+  const userId = useUser().id;
+  const pendingCount = usePendingCount();
+  const hasPendingChanges = pendingCount > 0;
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Sign out?"
+      message="You’ll need your password and a connection to sign in again."
+      confirmLabel={hasPendingChanges ? 'Sign out anyway' : 'Sign out'}
+      cancelLabel="Stay signed in"
+      isDestructive={hasPendingChanges}
+      onConfirm={() => runAction(() => session.getState().signOut(userId))}
+    >
+      {hasPendingChanges && (
+        <AlertBanner
+          tone="warning"
+          icon="cloud-offline"
+          title={`${formatCount(pendingCount, 'change')} not sent yet`}
+          message="Unsent changes stay on this phone, and are sent the next time you sign in here."
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

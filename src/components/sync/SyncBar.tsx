@@ -1,0 +1,87 @@
+import { formatCount } from '@lidmark/domain';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAppRuntime, useServices } from '../../hooks/useAppRuntime';
+import { useNotices } from '../../hooks/useNotices';
+import { useQueueEntries } from '../../hooks/useQueueEntries';
+import { TopBar } from '../ui';
+import { ALL_SAVED_MESSAGE, describeFailure, FAILURE_TEXT } from './syncText';
+
+const SYNC_PATH = '/sync';
+const SAVED_MESSAGE_DURATION_MS = 3000;
+
+function openSyncScreen(): void {
+  router.push(SYNC_PATH);
+}
+
+/** True for a moment after changes that a failure had delayed have all been sent. */
+function useHasJustRecovered(hasFailure: boolean, pendingCount: number): boolean {
+  const [wasDelayed, setWasDelayed] = useState(false);
+  if (hasFailure && pendingCount > 0 && !wasDelayed) setWasDelayed(true);
+  const hasRecovered = wasDelayed && !hasFailure && pendingCount === 0;
+
+  useEffect(() => {
+    if (!hasRecovered) return;
+    const timeoutId = setTimeout(() => setWasDelayed(false), SAVED_MESSAGE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hasRecovered]);
+  return hasRecovered;
+}
+
+function useWarningOnIncrease(count: number): void {
+  const { haptics } = useServices();
+  const previousCountRef = useRef(0);
+  useEffect(() => {
+    if (count > previousCountRef.current) haptics.playFeedback('warning');
+    previousCountRef.current = count;
+  }, [haptics, count]);
+}
+
+/** The connection's state, and whatever sync needs the user to read, above every screen. */
+export function SyncBar() {
+  const { sync, queue } = useAppRuntime();
+  const failure = useStore(sync, (state) => state.failure);
+  const hasUnreadableEntries = useStore(queue, (state) => state.unreadableChunkCount > 0);
+  const { sendable, held, rejected } = useQueueEntries();
+  const noticeCount = useNotices().length;
+  const hasJustRecovered = useHasJustRecovered(failure !== null, sendable.length);
+  useWarningOnIncrease(rejected.length + noticeCount);
+  if (usePathname() === SYNC_PATH) return null;
+
+  const problems = [
+    rejected.length > 0 && `${formatCount(rejected.length, 'change')} not saved`,
+    noticeCount > 0 && `${formatCount(noticeCount, 'notice')} for you`,
+    held.length > 0 && `${formatCount(held.length, 'change')} on hold`,
+    hasUnreadableEntries && 'Some changes can’t be read',
+  ].filter(Boolean);
+
+  return (
+    <>
+      {failure && (
+        <TopBar
+          message={describeFailure(failure, sendable.length)}
+          icon={FAILURE_TEXT[failure].icon}
+          tone={FAILURE_TEXT[failure].tone}
+          onPress={openSyncScreen}
+        />
+      )}
+      {problems.length > 0 && (
+        <TopBar
+          message={problems.join(' · ')}
+          icon="alert-circle-outline"
+          tone={rejected.length > 0 ? 'danger' : 'warning'}
+          onPress={openSyncScreen}
+        />
+      )}
+      {hasJustRecovered && problems.length === 0 && (
+        <TopBar
+          message={ALL_SAVED_MESSAGE}
+          icon="cloud-done-outline"
+          tone="success"
+          onPress={openSyncScreen}
+        />
+      )}
+    </>
+  );
+}
