@@ -1,4 +1,55 @@
-import type { reportRoutes } from '@lidmark/domain';
-import type { FakeHandlers } from './handlerTypes';
+import {
+  assertPermission,
+  createDefaultSiteSettings,
+  DomainError,
+  REPORTS,
+  type CsvRow,
+  type ReportContext,
+  type ReportQuery,
+  type reportRoutes,
+} from '@lidmark/domain';
+import { createReportSource } from './createReportSource';
+import { formatCsv } from './formatCsv';
+import type { FakeHandlers, UserContext } from './handlerTypes';
 
-export const reportHandlers: FakeHandlers<typeof reportRoutes> = {};
+function requireExportSite({ database, user }: UserContext, siteId: string) {
+  assertPermission(user, 'exportReports');
+  return database.requireSite(user, siteId);
+}
+
+function createReportContext(
+  context: UserContext,
+  { siteId, ...range }: ReportQuery,
+): ReportContext {
+  const { rows, users } = context.database;
+  return {
+    site: requireExportSite(context, siteId),
+    settings: rows.siteSettings.get(siteId) ?? createDefaultSiteSettings(siteId),
+    schedules: [...rows.schedules.values()].filter((schedule) => schedule.siteId === siteId),
+    source: createReportSource(rows, siteId),
+    range,
+    now: context.now,
+    getPersonName: (userId) => users.get(userId)?.displayName ?? '',
+  };
+}
+
+function refusePdf(context: UserContext, { query }: { query: { siteId: string } }): never {
+  requireExportSite(context, query.siteId);
+  throw new DomainError('unavailable', 'The in-memory Api renders no PDF; use npm run dev');
+}
+
+export const reportHandlers: FakeHandlers<typeof reportRoutes> = {
+  previewReport: (context, { params, query }) =>
+    REPORTS[params.type].buildPreview(createReportContext(context, query)),
+
+  async exportReport(context, { params, query }) {
+    const report = REPORTS[params.type];
+    const reportContext = createReportContext(context, query);
+    const rows: CsvRow[] = [report.listCsvHeadings(reportContext)];
+    for await (const page of report.readCsvRows(reportContext)) rows.push(...page);
+    return formatCsv(rows);
+  },
+
+  exportInspectionPack: refusePdf,
+  exportAllergenMatrix: refusePdf,
+};

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@lidmark/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import { sendCheckAlerts } from '../alerts/sendCheckAlerts';
 import { runWithAdvisoryLock } from '../database/advisoryLock';
 import type { ServerDependencies } from '../dependencies';
 import { deleteExpiredData } from './deleteExpiredData';
@@ -15,6 +16,7 @@ interface Job {
 const JOBS: Job[] = [
   { name: 'sweepExpiredBatches', intervalMs: 15 * MINUTE_MS, run: sweepExpiredBatches },
   { name: 'deleteExpiredData', intervalMs: 6 * HOUR_MS, run: deleteExpiredData },
+  { name: 'sendCheckAlerts', intervalMs: 5 * MINUTE_MS, run: sendCheckAlerts },
 ];
 
 /** Runs each job now and at its interval. The returned function stops them and awaits the last. */

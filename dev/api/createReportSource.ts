@@ -1,0 +1,79 @@
+import {
+  compareKeys,
+  type Batch,
+  type Pages,
+  type PrintEntry,
+  type ReadonlyRowMaps,
+  type ReportSource,
+  type Row,
+  type TableName,
+  type TimeSpan,
+} from '@lidmark/domain';
+
+function selectInSpan<Entry extends { id: string }>(
+  entries: Entry[],
+  { startsAt, endsAt }: TimeSpan,
+  getTime: (entry: Entry) => number | null,
+): Entry[] {
+  return entries
+    .map((entry) => ({ entry, time: getTime(entry) ?? -Infinity }))
+    .filter(({ time }) => time >= startsAt && time < endsAt)
+    .sort((left, right) => left.time - right.time || compareKeys(left.entry.id, right.entry.id))
+    .map(({ entry }) => entry);
+}
+
+async function* readSinglePage<Entry extends { id: string }>(
+  entries: Entry[],
+  span: TimeSpan,
+  getTime: (entry: Entry) => number | null,
+): Pages<Entry> {
+  yield selectInSpan(entries, span, getTime);
+}
+
+function listDiscards(batch: Batch) {
+  return batch.events
+    .filter(({ type }) => type === 'discarded' || type === 'partialDiscard')
+    .map((event) => ({ ...batch, ...event, reason: event.reason ?? null }));
+}
+
+function listPrints(batch: Batch, rows: ReadonlyRowMaps): (PrintEntry & { id: string })[] {
+  const parent = batch.parentId === null ? undefined : rows.batches.get(batch.parentId);
+  return batch.events
+    .filter(({ type }) => type === 'printed')
+    .map(({ id, at, userId, copies, correctedAllergens }, index) => ({
+      ...batch,
+      id,
+      at,
+      userId,
+      copies: copies ?? null,
+      correctedAllergens: correctedAllergens ?? null,
+      isFirstPrint: index === 0,
+      parentReprintCount: parent?.reprintCount ?? null,
+      isCustomItem: rows.items.get(batch.itemId)?.custom ?? false,
+    }));
+}
+
+export function createReportSource(rows: ReadonlyRowMaps, siteId: string): ReportSource {
+  function listRows<Table extends TableName>(table: Table): Row<Table>[] {
+    return [...rows[table].values()].filter((row) => row.siteId === siteId);
+  }
+  const records = listRows('records');
+  const batches = listRows('batches').filter(({ inheritedState }) => inheritedState === null);
+  const openBatches = batches.filter(({ closedAt }) => closedAt === null);
+  const prints = batches.flatMap((batch) => listPrints(batch, rows));
+
+  return {
+    readRecords: (span) => readSinglePage(records, span, ({ at }) => at),
+    readCorrections: async (recordIds) =>
+      records.filter(({ correctsId }) => correctsId !== null && recordIds.includes(correctsId)),
+    readScheduledRecords: async (span) =>
+      selectInSpan(records, span, ({ scheduledAt }) => scheduledAt),
+    readCoolingLogs: (span) =>
+      readSinglePage(listRows('coolingLogs'), span, ({ startedAt }) => startedAt),
+    readDiscards: (span) => readSinglePage(batches.flatMap(listDiscards), span, ({ at }) => at),
+    readOpenBatches: (span) => readSinglePage(openBatches, span, ({ expiresAt }) => expiresAt),
+    readPrints: (span) => readSinglePage(prints, span, ({ at }) => at),
+    readCompletedLists: (span) =>
+      readSinglePage(listRows('shoppingLists'), span, ({ completedAt }) => completedAt),
+  };
+}

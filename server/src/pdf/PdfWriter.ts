@@ -1,0 +1,184 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { formatCount, formatSiteTime, type Organization, type Site } from '@lidmark/domain';
+import PDFDocument from 'pdfkit';
+import { drawMark } from './drawMark';
+import { PDF_FONTS, toPrintableText } from './pdfFonts';
+import { PDF_COLORS, PDF_TEXT_STYLES, type PdfText } from './pdfTheme';
+import { wrapText } from './wrapText';
+
+export const PAGE_MARGIN = 36;
+const CONTENT_TOP = 72;
+const FOOTER_HEIGHT = 58;
+const MARK_SIZE = 22;
+const PAGE_NUMBER_WIDTH = 60;
+
+export interface Letterhead {
+  organization: Pick<Organization, 'name' | 'licenceNumber'>;
+  site: Site;
+  authorName: string;
+  createdAt: number;
+}
+
+interface PdfOptions {
+  title: string;
+  subtitle: string;
+  layout: 'portrait' | 'landscape';
+  letterhead: Letterhead;
+}
+
+export function getLineHeight({ style = 'body' }: PdfText): number {
+  return PDF_TEXT_STYLES[style].lineHeight;
+}
+
+export function getTotalHeight(lines: PdfText[]): number {
+  return lines.reduce((height, line) => height + getLineHeight(line), 0);
+}
+
+/** An A4 document that is drawn from top to bottom. It holds only its current page in memory. */
+export class PdfWriter {
+  readonly document: PDFKit.PDFDocument;
+  /** The top of the free space on the current page. */
+  y = CONTENT_TOP;
+  private pageCount = 0;
+
+  constructor(readonly options: PdfOptions) {
+    const { title, subtitle, layout, letterhead } = options;
+    this.document = new PDFDocument({
+      size: 'A4',
+      layout,
+      margin: 0,
+      lang: 'en-GB',
+      autoFirstPage: false,
+      info: {
+        Title: `${title}, ${letterhead.site.name}, ${subtitle}`,
+        Creator: 'Lidmark',
+        CreationDate: new Date(letterhead.createdAt),
+      },
+    });
+    for (const [name, { content }] of Object.entries(PDF_FONTS)) {
+      this.document.registerFont(name, content);
+    }
+    this.addPage();
+  }
+
+  get contentWidth(): number {
+    return this.document.page.width - 2 * PAGE_MARGIN;
+  }
+
+  get remainingHeight(): number {
+    return this.document.page.height - FOOTER_HEIGHT - this.y;
+  }
+
+  addPage(): void {
+    this.document.addPage();
+    this.pageCount += 1;
+    this.drawPageFrame();
+    this.y = CONTENT_TOP;
+  }
+
+  /** Starts a new page unless `height` points are free on this one. */
+  reserveHeight(height: number): void {
+    if (height > this.remainingHeight) this.addPage();
+  }
+
+  /** Returns printable lines that fit `width`, for `drawLines`. */
+  wrapLines(texts: PdfText[], width: number): PdfText[] {
+    return texts.flatMap((text) => {
+      const { font, size } = PDF_TEXT_STYLES[text.style ?? 'body'];
+      this.document.font(font).fontSize(size);
+      const lines = wrapText(toPrintableText(text.text, font), width, (line) =>
+        this.document.widthOfString(line),
+      );
+      return lines.map((line) => ({ ...text, text: line }));
+    });
+  }
+
+  /** With alignment `right`, `x` is the right edge. */
+  drawLines(lines: PdfText[], x: number, y: number, alignment: 'left' | 'right' = 'left'): void {
+    let lineTop = y;
+    for (const { text, style = 'body', color = 'ink' } of lines) {
+      const { font, size, lineHeight } = PDF_TEXT_STYLES[style];
+      this.document.font(font).fontSize(size).fillColor(PDF_COLORS[color]);
+      const left = alignment === 'left' ? x : x - this.document.widthOfString(text);
+      const baselineY = lineTop + lineHeight * 0.75;
+      this.document.text(text, left, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+      lineTop += lineHeight;
+    }
+  }
+
+  drawParagraph(texts: PdfText[], spaceAfter: number): void {
+    const lines = this.wrapLines(texts, this.contentWidth);
+    this.reserveHeight(getTotalHeight(lines));
+    this.drawLines(lines, PAGE_MARGIN, this.y);
+    this.y += getTotalHeight(lines) + spaceAfter;
+  }
+
+  drawRule(y: number): void {
+    this.document
+      .lineWidth(0.5)
+      .moveTo(PAGE_MARGIN, y)
+      .lineTo(PAGE_MARGIN + this.contentWidth, y)
+      .stroke(PDF_COLORS.divider);
+  }
+
+  /** Pages are sent as they fill, so the total appears only here. It shows that none is missing. */
+  finishDocument(): void {
+    this.y += 12;
+    this.reserveHeight(PDF_TEXT_STYLES.body.lineHeight);
+    const title = this.options.title.toLowerCase();
+    const text = `End of the ${title}: ${formatCount(this.pageCount, 'page')}.`;
+    this.drawParagraph([{ text, color: 'secondary' }], 0);
+    this.document.end();
+  }
+
+  private drawPageFrame(): void {
+    const { title, subtitle, letterhead } = this.options;
+    const { organization, site, createdAt } = letterhead;
+    const right = PAGE_MARGIN + this.contentWidth;
+    drawMark(this.document, PAGE_MARGIN, 30, MARK_SIZE);
+    this.drawLines([{ text: 'Lidmark', style: 'heading' }], PAGE_MARGIN + MARK_SIZE + 6, 31);
+    this.drawLines([{ text: `${title} · ${subtitle}`, color: 'secondary' }], right, 35, 'right');
+
+    const footerTop = this.document.page.height - FOOTER_HEIGHT + 14;
+    const createdText = formatSiteTime(createdAt, site, 'd MMM yyyy, HH:mm');
+    const text = `${organization.name} · ${site.name} · Licence ${organization.licenceNumber} · Made ${createdText}`;
+    const footerLines = this.wrapLines(
+      [{ text, style: 'caption', color: 'secondary' }],
+      this.contentWidth - PAGE_NUMBER_WIDTH,
+    );
+    this.drawRule(footerTop - 5);
+    this.drawLines(footerLines, PAGE_MARGIN, footerTop);
+    this.drawLines(
+      [{ text: `Page ${this.pageCount}`, style: 'caption' }],
+      right,
+      footerTop,
+      'right',
+    );
+  }
+}
+
+/** Draws part of a document, and yields wherever the finished pages may be sent. */
+export type DrawingSteps = AsyncGenerator<void>;
+
+/**
+ * Streams a PDF. pdfkit has no backpressure, so drawing pauses at each step until the client has
+ * taken the finished pages. An error destroys the stream, which aborts the response.
+ */
+export function createPdfStream(
+  options: PdfOptions,
+  drawContent: (writer: PdfWriter) => DrawingSteps,
+): Readable {
+  async function* generateChunks() {
+    const writer = new PdfWriter(options);
+    const steps = drawContent(writer);
+    while (!(await steps.next()).done) {
+      const chunk: unknown = writer.document.read();
+      if (chunk) yield chunk;
+      await setImmediate(); // Drawing is synchronous, so other requests run between steps.
+    }
+    writer.finishDocument();
+    yield* writer.document;
+  }
+  return Readable.from(generateChunks(), { objectMode: false });
+}

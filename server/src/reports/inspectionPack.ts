@@ -1,0 +1,102 @@
+import type { Readable } from 'node:stream';
+import {
+  countChecks,
+  createCountFigure,
+  formatCount,
+  formatDateRange,
+  formatShare,
+  getLatestRecord,
+  readRecordEntries,
+  type ReportContext,
+} from '@lidmark/domain';
+import type { Database } from '../database/database';
+import { drawFigures, drawSectionHeading, drawTitleBlock } from '../pdf/pdfBlocks';
+import { PdfTable } from '../pdf/PdfTable';
+import {
+  createPdfStream,
+  type DrawingSteps,
+  type Letterhead,
+  type PdfWriter,
+} from '../pdf/PdfWriter';
+import { buildScheduledCheckSection } from './inspectionChecks';
+import {
+  buildCoolingSection,
+  buildCorrectionSection,
+  buildDeliveryCheckSection,
+  buildDeliverySection,
+  buildFailSection,
+  buildUnscheduledSection,
+  type InspectionSection,
+} from './inspectionSections';
+
+async function countRecords(context: ReportContext) {
+  const counts = { records: 0, fails: 0, corrections: 0 };
+  for await (const page of readRecordEntries(context)) {
+    for (const entry of page.filter(({ correctsId }) => correctsId === null)) {
+      counts.records += 1;
+      counts.corrections += entry.corrections.length;
+      if (getLatestRecord(entry).result === 'fail') counts.fails += 1;
+    }
+  }
+  return counts;
+}
+
+async function drawSummary(writer: PdfWriter, context: ReportContext): Promise<void> {
+  const checks = await countChecks(context);
+  const records = await countRecords(context);
+  drawFigures(writer, [
+    { label: 'Completion rate', value: formatShare(checks.done, checks.expected), tone: 'neutral' },
+    createCountFigure(checks.missed, 'Missed check', 'Missed checks', 'warning'),
+    createCountFigure(checks.late, 'Late check', 'Late checks', 'warning'),
+    createCountFigure(records.fails, 'Fail', 'Fails', 'danger'),
+    createCountFigure(records.corrections, 'Correction', 'Corrections'),
+  ]);
+  const closedDayCount = checks.closedDates.length;
+  const sentences = [
+    `Scheduled checks done: ${checks.done} of ${checks.expected}.`,
+    `Records made: ${records.records}.`,
+    closedDayCount > 0 ? `The site was closed on ${formatCount(closedDayCount, 'day')}.` : '',
+    `Times are site time (${context.site.timezone}).`,
+  ];
+  writer.drawParagraph([{ text: sentences.join(' ') }], 0);
+}
+
+async function* drawSection(writer: PdfWriter, section: InspectionSection): DrawingSteps {
+  drawSectionHeading(writer, section.title, section.description);
+  let table: PdfTable | undefined;
+  for await (const rows of section.rows) {
+    for (const row of rows) {
+      table ??= new PdfTable(writer, section.title, section.columns);
+      if (typeof row === 'string') table.startGroup(row);
+      else table.drawRow(row);
+      yield;
+    }
+  }
+  if (!table) writer.drawParagraph([{ text: 'None in this period.' }], 0);
+}
+
+export function createInspectionPackPdf(
+  letterhead: Letterhead,
+  context: ReportContext,
+  database: Database,
+): Readable {
+  async function* drawPack(writer: PdfWriter): DrawingSteps {
+    drawTitleBlock(writer);
+    await drawSummary(writer, context);
+    const sections = [
+      buildFailSection(context),
+      buildCorrectionSection(context),
+      buildScheduledCheckSection(context),
+      buildUnscheduledSection(context),
+      buildCoolingSection(context),
+      buildDeliveryCheckSection(context),
+      buildDeliverySection(context, database),
+    ];
+    for (const section of sections) yield* drawSection(writer, section);
+  }
+  const subtitle = formatDateRange(context.range);
+  return createPdfStream(
+    { title: 'Inspection pack', subtitle, layout: 'portrait', letterhead },
+    drawPack,
+  );
+}
