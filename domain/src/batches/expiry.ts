@@ -1,6 +1,7 @@
 import type { CatalogItem } from '../catalog/schema';
 import {
   addCalendarDays,
+  DAY_MS,
   getEndOfDay,
   getSiteDate,
   MINUTE_MS,
@@ -9,6 +10,12 @@ import {
 } from '../common';
 import type { DatingMode } from '../sites/schema';
 import type { Batch, BatchStage } from './schema';
+
+/**
+ * For food bought frozen whose item has no thawed shelf life. The app does not offer that thaw, but
+ * the shelf life can be removed while a phone that has printed the label is offline.
+ */
+const FALLBACK_THAWED_LIFE_MS = DAY_MS;
 
 export interface DatingRules {
   datingMode: DatingMode;
@@ -54,12 +61,14 @@ export function calculateSuccessorExpiry(
       return Math.min(freshExpiry ?? Infinity, parent.expiresAt);
     case 'frozen':
       return freshExpiry ?? parent.expiresAt;
-    case 'thawed':
+    case 'thawed': {
+      const defaultTimeLeftMs = freshExpiry === null ? FALLBACK_THAWED_LIFE_MS : Infinity;
       return Math.min(
         freshExpiry ?? Infinity,
-        preparedAt + (parent.timeLeftAtFreezingMs ?? Infinity),
+        preparedAt + (parent.timeLeftAtFreezingMs ?? defaultTimeLeftMs),
         parent.expiresAt,
       );
+    }
   }
 }
 

@@ -9,3 +9,7 @@ export * from './status';
 export * from './successorMutations';
 export * from './labelContent';
 export * from './routes';
+export * from './actions';
+export * from './allergenWarnings';
+export * from './intents';
+export * from './labelLookup';

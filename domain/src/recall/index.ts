@@ -1,1 +1,4 @@
+export * from './discards';
+export * from './lineage';
 export * from './routes';
+export * from './search';

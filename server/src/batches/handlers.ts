@@ -1,4 +1,28 @@
-import type { batchRoutes } from '@lidmark/domain';
-import type { RouteHandlers } from '../http/routeTypes';
+import { canAccessSite, DomainError, type batchRoutes, type BatchWithItem } from '@lidmark/domain';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { batches, items } from '../database/schema';
+import type { RouteHandlers, UserContext } from '../http/routeTypes';
+import { readRows } from '../sync/readRows';
 
-export const batchHandlers: RouteHandlers<typeof batchRoutes> = {};
+/** Throws `not_found` for a batch outside the user's sites too, so that its code reveals nothing. */
+async function readBatchWithItem(
+  { database, user }: UserContext,
+  condition: SQL,
+): Promise<BatchWithItem> {
+  const [batch] = await readRows(database, 'batches', {
+    where: and(eq(batches.orgId, user.orgId), condition),
+  });
+  if (!batch || !canAccessSite(user, batch.siteId)) {
+    throw new DomainError('not_found', `No such batch at the sites of user ${user.id}`);
+  }
+  const [item] = await readRows(database, 'items', { where: eq(items.id, batch.itemId) });
+  if (!item) throw new Error(`Item ${batch.itemId} of batch ${batch.id} does not exist`);
+  return { batch, item };
+}
+
+export const batchHandlers: RouteHandlers<typeof batchRoutes> = {
+  getBatch: ({ params }, context) => readBatchWithItem(context, eq(batches.id, params.batchId)),
+
+  getBatchByLabelCode: ({ params }, context) =>
+    readBatchWithItem(context, eq(batches.labelCode, params.labelCode)),
+};

@@ -1,6 +1,8 @@
 import {
   DAY_MS,
+  formatQuantity,
   getSiteTimeOfDay,
+  type Batch,
   type BatchStage,
   type BatchStatus,
   type DiscardReason,
@@ -23,6 +25,12 @@ export const STAGE_NAMES: Record<BatchStage, string> = {
   thawed: 'Thawed',
 };
 
+export const STAGE_VERBS: Record<BatchStage, string> = {
+  opened: 'Open',
+  frozen: 'Freeze',
+  thawed: 'Thaw',
+};
+
 export const REASON_NAMES: Record<DiscardReason, string> = {
   expired: 'Expired',
   spoiled: 'Spoiled',
@@ -38,4 +46,15 @@ export function describeUseBy(expiresAt: number, now: number, zone: SiteZone): s
   if (now > expiresAt) return `Expired ${formatDuration(now - expiresAt)} ago`;
   if (expiresAt - now > 2 * DAY_MS) return `Use by ${formatDay(expiresAt, now, zone)}`;
   return `Use by ${formatRelativeDay(expiresAt, now, zone)} ${getSiteTimeOfDay(expiresAt, zone)}`;
+}
+
+/** Formats as `Chicken stock · 4 L left`. */
+export function describeRemaining({ itemNameSnapshot, remaining, unit }: Batch): string {
+  return `${itemNameSnapshot} · ${formatQuantity(remaining, unit)} left`;
+}
+
+/** Names how a batch was made. A reprint keeps its stage, so only a first label can name one. */
+export function describeOrigin({ source, parentId, stage, reprintCount }: Batch): string {
+  if (parentId === null) return source === 'delivery' ? 'Received' : 'Prepared';
+  return stage !== null && reprintCount === 0 ? STAGE_NAMES[stage] : 'Relabelled';
 }
