@@ -1,3 +1,6 @@
+import { summarizeChecks } from '@lidmark/domain';
+import { useCurrentDayLog } from './useDayLog';
+
 export function useOverdueCheckCount(): number {
-  return 0;
+  return summarizeChecks(useCurrentDayLog().checks).overdue;
 }

@@ -62,7 +62,7 @@ function listRecordIntents(): MutationIntent[] {
     buildIntent('schedule.create', {
       scheduleId,
       type: 'temperature',
-      fields: { target: 'Freezer', timesOfDay: ['09:30'], weekdays: [0, 2], ...limits },
+      fields: { target: 'Freezer', timesOfDay: ['10:00'], weekdays: [0, 2], ...limits },
     }),
     buildIntent('record.create', {
       recordId: generateId(),
@@ -73,7 +73,7 @@ function listRecordIntents(): MutationIntent[] {
       note: "Line 1\nLine '2' 🧊",
       photoId: generateId(),
       scheduleId,
-      scheduledAt: Date.UTC(2027, 2, 10, 9, 30),
+      scheduledAt: Date.UTC(2027, 2, 10, 10, 0),
       batchId: null,
     }),
     buildIntent('cooling.start', { logId, batchId, name: 'Stock', valueC: 80 }),

@@ -17,6 +17,7 @@ import {
 } from '../mutations/defineMutation';
 import { assertFailHasNote } from '../records/limits';
 import type { CheckResult, SafetyRecord } from '../records/schema';
+import { COOLING_RULES } from '../sites/schema';
 import { judgeCooling } from './rules';
 import type { CoolingLog, CoolingReading } from './schema';
 
@@ -63,13 +64,15 @@ export const coolingMutations = {
       batchId: idSchema.nullable(),
       name: nameSchema,
       valueC: temperatureSchema,
+      /** The rule that the author's phone showed, so that a later change cannot refuse a reading. */
+      knownRule: z.enum(COOLING_RULES).optional(),
     }),
     listWrittenRows: ({ logId }) => [{ table: 'coolingLogs', id: logId }],
     listReadRows: ({ batchId }, siteId) => [
       { table: 'siteSettings', id: siteId },
       ...(batchId ? [{ table: 'batches' as const, id: batchId }] : []),
     ],
-    apply(context, { logId, batchId, name, valueC }) {
+    apply(context, { logId, batchId, name, valueC, knownRule }) {
       assertNewRow(context, 'coolingLogs', logId);
       if (batchId !== null) requireRow(context, 'batches', batchId);
       const log: CoolingLog = {
@@ -77,7 +80,7 @@ export const coolingMutations = {
         siteId: context.siteId,
         batchId,
         name,
-        rule: getSiteSettings(context.rows, context.siteId).coolingRule,
+        rule: knownRule ?? getSiteSettings(context.rows, context.siteId).coolingRule,
         startedAt: context.occurredAt,
         readings: [createReading(context, valueC, '')],
         result: null,

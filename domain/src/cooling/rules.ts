@@ -37,3 +37,39 @@ export function judgeCooling(log: CoolingLog, instant: number): CheckResult | nu
   if (!target) return 'pass';
   return instant > getCoolingDeadline(log, target) ? 'fail' : null;
 }
+
+/** Returns what `cooling.addReading` would decide for `valueC` at `instant`. */
+export function judgeNextReading(
+  log: CoolingLog,
+  valueC: number,
+  instant: number,
+): CheckResult | null {
+  const reading = { id: '', valueC, note: '', userId: '', at: instant };
+  return judgeCooling({ ...log, readings: [...log.readings, reading] }, instant);
+}
+
+/** An unfinished log with the target that it must meet next. */
+export interface CoolingProgress {
+  log: CoolingLog;
+  target: CoolingTarget;
+  deadline: number;
+}
+
+/** Returns `null` for a finished log. */
+export function getCoolingProgress(log: CoolingLog): CoolingProgress | null {
+  // A log that started cold has met every target, and still needs a reading to end it.
+  const target = findUnmetCoolingTarget(log) ?? COOLING_TARGETS[log.rule].at(-1);
+  if (log.result !== null || !target) return null;
+  return { log, target, deadline: getCoolingDeadline(log, target) };
+}
+
+/** Lists the unfinished logs, earliest deadline first. */
+export function listCoolingProgress(logs: Iterable<CoolingLog>): CoolingProgress[] {
+  return [...logs]
+    .flatMap((log) => getCoolingProgress(log) ?? [])
+    .sort((left, right) => left.deadline - right.deadline);
+}
+
+export function isCoolingOverdue({ deadline }: CoolingProgress, now: number): boolean {
+  return now > deadline;
+}

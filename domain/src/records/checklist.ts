@@ -84,6 +84,18 @@ export function isCheckOpen({ status }: Check): boolean {
   return status === 'due' || status === 'overdue';
 }
 
+/**
+ * Returns the open check that follows `current` in a round: one of the same type if there is one,
+ * later in `checks` before earlier. One reading never stands for two checks of one schedule.
+ */
+export function findNextOpenCheck(checks: readonly Check[], current: Check): Check | undefined {
+  const index = checks.findIndex(({ key }) => key === current.key);
+  const openChecks = [...checks.slice(index + 1), ...checks.slice(0, index + 1)].filter(
+    (check) => isCheckOpen(check) && check.scheduleId !== current.scheduleId,
+  );
+  return openChecks.find(({ type }) => type === current.type) ?? openChecks[0];
+}
+
 export interface CheckSummary extends Record<CheckStatus, number> {
   total: number;
   late: number;

@@ -10,42 +10,39 @@ export interface ResolvedRecord {
   corrections: SafetyRecord[];
 }
 
-/**
- * Groups corrections, and corrections of corrections, with their original. A correction whose
- * original is not among `records` stands in for it. The order of the result is unspecified.
- */
-export function resolveCorrections(records: Iterable<SafetyRecord>): ResolvedRecord[] {
-  const recordsById = new Map<string, SafetyRecord>();
-  for (const record of records) recordsById.set(record.id, record);
-
-  function findOriginal(record: SafetyRecord): SafetyRecord {
-    const corrected = record.correctsId === null ? undefined : recordsById.get(record.correctsId);
-    return corrected ? findOriginal(corrected) : record;
-  }
-
-  const resolvedById = new Map<string, ResolvedRecord>();
-  for (const record of recordsById.values()) {
-    const original = findOriginal(record);
-    const resolved = resolvedById.get(original.id) ?? {
-      original,
-      latest: original,
-      corrections: [],
-    };
-    resolvedById.set(original.id, resolved);
-    if (record === original) continue;
-    resolved.corrections.push(record);
-    resolved.latest = resolved.corrections.sort(compareByTimeAndId).at(-1) ?? record;
-  }
-  return [...resolvedById.values()];
+export function getOriginalRecordId(record: SafetyRecord): string {
+  return record.correctsId ?? record.id;
 }
 
-/** Returns the observation that `recordId` belongs to, as its original or as a correction. */
+/**
+ * Groups corrections with their original. When the original is not among `records`, its oldest
+ * correction stands in for it. The order of the result is unspecified.
+ */
+export function resolveCorrections(records: Iterable<SafetyRecord>): ResolvedRecord[] {
+  const versionsByOriginalId = new Map<string, SafetyRecord[]>();
+  for (const record of records) {
+    const versions = versionsByOriginalId.get(getOriginalRecordId(record));
+    if (versions) versions.push(record);
+    else versionsByOriginalId.set(getOriginalRecordId(record), [record]);
+  }
+  return [...versionsByOriginalId.values()].flatMap((versions) => {
+    const [original, ...corrections] = versions.sort(compareVersions);
+    return original ? { original, corrections, latest: corrections.at(-1) ?? original } : [];
+  });
+}
+
+/** The original comes first even when a slow clock dated a correction before it. */
+function compareVersions(left: SafetyRecord, right: SafetyRecord): number {
+  const correctionOrder = Number(left.correctsId !== null) - Number(right.correctsId !== null);
+  return correctionOrder || compareByTimeAndId(left, right);
+}
+
+/** Returns `undefined` unless `records` holds the original of the record with id `recordId`. */
 export function findResolvedRecord(
-  records: Iterable<SafetyRecord>,
+  records: readonly SafetyRecord[],
   recordId: string,
 ): ResolvedRecord | undefined {
-  return resolveCorrections(records).find(
-    ({ original, corrections }) =>
-      original.id === recordId || corrections.some(({ id }) => id === recordId),
-  );
+  const originalId = records.find(({ id }) => id === recordId)?.correctsId ?? recordId;
+  const versions = records.filter((record) => getOriginalRecordId(record) === originalId);
+  return resolveCorrections(versions).find(({ original }) => original.id === originalId);
 }

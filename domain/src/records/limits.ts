@@ -6,6 +6,18 @@ export interface TemperatureLimits {
   maxC: number | null;
 }
 
+export const NO_LIMITS: TemperatureLimits = { minC: null, maxC: null };
+
+export const TEMPERATURE_PRESETS = {
+  fridge: { minC: 0, maxC: 5 },
+  freezer: { minC: null, maxC: -18 },
+  hotHolding: { minC: 63, maxC: null },
+} satisfies Record<string, TemperatureLimits>;
+
+export function areLimitsOrdered({ minC, maxC }: TemperatureLimits): boolean {
+  return minC === null || maxC === null || minC <= maxC;
+}
+
 /** The limits themselves pass. Returns `null` when there is no limit to judge by. */
 export function judgeTemperature(
   valueC: number,
@@ -21,6 +33,19 @@ export function findScheduleRevision(
   instant: number,
 ): ScheduleRevision | undefined {
   return schedule.revisions.filter((revision) => revision.effectiveFrom <= instant).at(-1);
+}
+
+/** Before the schedule existed, which a slow clock can claim, its first limits apply. */
+export function getScheduleLimits(schedule: CheckSchedule, instant: number): TemperatureLimits {
+  const { minC, maxC } =
+    findScheduleRevision(schedule, instant) ?? schedule.revisions[0] ?? NO_LIMITS;
+  return { minC, maxC };
+}
+
+export function getLatestRevision(schedule: CheckSchedule): ScheduleRevision {
+  const revision = schedule.revisions.at(-1);
+  if (!revision) throw new Error(`Schedule ${schedule.id} has no revision`);
+  return revision;
 }
 
 export function assertFailHasNote(result: CheckResult | null, note: string): void {

@@ -7,7 +7,7 @@ import {
   type WorkingDayRules,
 } from './workingDay';
 
-const OPENS_BEFORE_MS = 60 * MINUTE_MS;
+export const CHECK_OPENS_BEFORE_MS = 60 * MINUTE_MS;
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 
 /** One scheduled time of one schedule. */
@@ -60,7 +60,7 @@ export function listOccurrences(
   const { endsAt } = getWorkingDayBounds(date, rules);
   return entries.map(([scheduledAt, { target, minC, maxC }], index) => {
     const overdueAt = scheduledAt + OVERDUE_AFTER_MS;
-    const nextOpensAt = (entries[index + 1]?.[0] ?? Infinity) - OPENS_BEFORE_MS;
+    const nextOpensAt = (entries[index + 1]?.[0] ?? Infinity) - CHECK_OPENS_BEFORE_MS;
     return {
       key: getOccurrenceKey(schedule.id, scheduledAt),
       scheduleId: schedule.id,
@@ -70,7 +70,7 @@ export function listOccurrences(
       maxC,
       workingDate: date,
       scheduledAt,
-      opensAt: scheduledAt - OPENS_BEFORE_MS,
+      opensAt: scheduledAt - CHECK_OPENS_BEFORE_MS,
       overdueAt,
       // Without the lower bound, an hourly check would close at the very time that it is due.
       closesAt: Math.min(endsAt, Math.max(nextOpensAt, overdueAt)),

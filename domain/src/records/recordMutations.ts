@@ -5,16 +5,27 @@ import {
   nameSchema,
   noteSchema,
   temperatureSchema,
+  timeOfDaySchema,
   timestampSchema,
 } from '../common';
 import {
   assertNewRow,
   defineMutation,
+  getSiteSettings,
   requireRow,
   type HandlerContext,
 } from '../mutations/defineMutation';
-import { assertFailHasNote, findScheduleRevision, judgeTemperature } from './limits';
-import { CHECK_RESULTS, CHECK_TYPES, type SafetyRecord } from './schema';
+import { assertFailHasNote, getScheduleLimits, judgeTemperature, NO_LIMITS } from './limits';
+import { isInsideCheckWindow } from './occurrences';
+import {
+  CHECK_RESULTS,
+  CHECK_TYPES,
+  correctionReasonSchema,
+  type CheckSchedule,
+  type SafetyRecord,
+} from './schema';
+
+const LIMITS_CHANGED_NOTE = 'The limits were changed while this phone was offline.';
 
 const observationSchema = z.object({
   recordId: idSchema,
@@ -24,6 +35,10 @@ const observationSchema = z.object({
   note: noteSchema,
   photoId: idSchema.nullable(),
 });
+
+/** The rules that the author's phone showed. A manager may have changed them before the push. */
+const knownRulesSchema = z.object({ revisionId: idSchema, workingDayEnd: timeOfDaySchema });
+type KnownRules = z.infer<typeof knownRulesSchema>;
 
 type RecordSubject = Omit<
   SafetyRecord,
@@ -55,6 +70,53 @@ function createRecord(
   };
 }
 
+/** Returns `schedule` without the revisions that came after the author's. */
+function getKnownSchedule(schedule: CheckSchedule, knownRules?: KnownRules): CheckSchedule {
+  const index = schedule.revisions.findIndex(({ id }) => id === knownRules?.revisionId);
+  return index === -1
+    ? schedule
+    : { ...schedule, revisions: schedule.revisions.slice(0, index + 1) };
+}
+
+/** Returns `null`, for an unscheduled record, when the check was open only by `knownRules`. */
+function resolveScheduledAt(
+  context: HandlerContext,
+  schedule: CheckSchedule,
+  scheduledAt: number,
+  knownRules?: KnownRules,
+): number | null {
+  const { zone, occurredAt } = context;
+  const { workingDayEnd } = getSiteSettings(context.rows, context.siteId);
+  if (isInsideCheckWindow(schedule, scheduledAt, occurredAt, { zone, workingDayEnd })) {
+    return scheduledAt;
+  }
+  const wasOpenForAuthor =
+    knownRules &&
+    isInsideCheckWindow(getKnownSchedule(schedule, knownRules), scheduledAt, occurredAt, {
+      zone,
+      workingDayEnd: knownRules.workingDayEnd,
+    });
+  if (wasOpenForAuthor) return null;
+  throw new DomainError(
+    'outside_check_window',
+    `Schedule ${schedule.id} has no check with scheduledAt ${scheduledAt} open at ${occurredAt}`,
+  );
+}
+
+/** True when `value` fails the limits in force but not those that the author saw. */
+function isUnforeseenFail(
+  schedule: CheckSchedule,
+  value: number,
+  instant: number,
+  knownRules?: KnownRules,
+): boolean {
+  const knownLimits = getScheduleLimits(getKnownSchedule(schedule, knownRules), instant);
+  return (
+    judgeTemperature(value, getScheduleLimits(schedule, instant)) === 'fail' &&
+    judgeTemperature(value, knownLimits) !== 'fail'
+  );
+}
+
 export const recordMutations = {
   'record.create': defineMutation({
     payload: observationSchema.extend({
@@ -63,6 +125,7 @@ export const recordMutations = {
       scheduleId: idSchema.nullable(),
       scheduledAt: timestampSchema.nullable(),
       batchId: idSchema.nullable(),
+      knownRules: knownRulesSchema.optional(),
     }),
     listWrittenRows: ({ recordId }) => [{ table: 'records', id: recordId }],
     listReadRows: ({ scheduleId, batchId }, siteId) => [
@@ -71,37 +134,47 @@ export const recordMutations = {
       ...(batchId ? [{ table: 'batches' as const, id: batchId }] : []),
     ],
     apply(context, payload) {
-      const { type, target, scheduleId, batchId } = payload;
+      const { type, target, value, scheduleId, scheduledAt, batchId, knownRules } = payload;
+      const { occurredAt } = context;
       if (batchId !== null) requireRow(context, 'batches', batchId);
       const schedule = scheduleId === null ? null : requireRow(context, 'schedules', scheduleId);
-      const revision =
-        schedule && (findScheduleRevision(schedule, context.occurredAt) ?? schedule.revisions[0]);
       const subject: RecordSubject = {
         type: schedule?.type ?? type,
         target,
-        minC: revision?.minC ?? null,
-        maxC: revision?.maxC ?? null,
+        ...(schedule ? getScheduleLimits(schedule, occurredAt) : NO_LIMITS),
         scheduleId,
-        scheduledAt: schedule && payload.scheduledAt,
+        scheduledAt:
+          schedule && scheduledAt !== null
+            ? resolveScheduledAt(context, schedule, scheduledAt, knownRules)
+            : null,
         batchId,
         correctsId: null,
         correctionReason: null,
       };
-      return { records: [createRecord(context, subject, payload)] };
+      // The author was never asked for a note, and refusing the record would lose the reading.
+      const needsDefaultNote =
+        payload.note === '' &&
+        schedule !== null &&
+        value !== null &&
+        isUnforeseenFail(schedule, value, occurredAt, knownRules);
+      const note = needsDefaultNote ? LIMITS_CHANGED_NOTE : payload.note;
+      return { records: [createRecord(context, subject, { ...payload, note })] };
     },
   }),
 
   'record.correct': defineMutation({
     payload: observationSchema.extend({
       correctsId: idSchema,
-      correctionReason: noteSchema.min(1, 'Say why you are correcting it'),
+      correctionReason: correctionReasonSchema,
     }),
     listWrittenRows: ({ recordId }) => [{ table: 'records', id: recordId }],
     listReadRows: ({ correctsId }) => [{ table: 'records', id: correctsId }],
     apply(context, payload) {
       const { correctsId, correctionReason } = payload;
-      const original = requireRow(context, 'records', correctsId);
-      const subject = { ...original, correctsId, correctionReason };
+      const corrected = requireRow(context, 'records', correctsId);
+      // Every correction points to the original, so that no reader has to follow a chain.
+      const originalId = corrected.correctsId ?? corrected.id;
+      const subject = { ...corrected, correctsId: originalId, correctionReason };
       return { records: [createRecord(context, subject, payload)] };
     },
   }),

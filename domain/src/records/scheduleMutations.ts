@@ -7,6 +7,7 @@ import {
   requireRow,
   type HandlerContext,
 } from '../mutations/defineMutation';
+import { areLimitsOrdered, getLatestRevision } from './limits';
 import {
   CHECK_TYPES,
   scheduleFieldsSchema,
@@ -20,7 +21,7 @@ function createRevision(
   fields: ScheduleFields,
 ): ScheduleRevision {
   const { minC, maxC } = fields;
-  if (minC !== null && maxC !== null && minC > maxC) {
+  if (!areLimitsOrdered(fields)) {
     throw new DomainError('invalid_request', `minC ${minC} is greater than maxC ${maxC}`);
   }
   return {
@@ -33,13 +34,11 @@ function createRevision(
 }
 
 function requireLatestRevision(context: HandlerContext, scheduleId: string): ScheduleRevision {
-  const { revisions } = requireRow(context, 'schedules', scheduleId);
-  const latestRevision = revisions.at(-1);
-  if (!latestRevision) throw new Error(`Schedule ${scheduleId} has no revision`);
-  if (revisions.some((revision) => revision.id === context.mutationId)) {
+  const schedule = requireRow(context, 'schedules', scheduleId);
+  if (schedule.revisions.some((revision) => revision.id === context.mutationId)) {
     throw new DomainError('already_exists', `Revision ${context.mutationId} already exists`);
   }
-  return latestRevision;
+  return getLatestRevision(schedule);
 }
 
 export const scheduleMutations = {

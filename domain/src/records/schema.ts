@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   idSchema,
   nameSchema,
+  noteSchema,
   temperatureSchema,
   timeOfDaySchema,
   timestampSchema,
@@ -16,6 +17,8 @@ export type RecordType = (typeof RECORD_TYPES)[number];
 
 export const CHECK_RESULTS = ['pass', 'fail'] as const;
 export type CheckResult = (typeof CHECK_RESULTS)[number];
+
+export const correctionReasonSchema = noteSchema.min(1, 'Say why you are correcting it');
 
 export const scheduleFieldsSchema = z.object({
   target: nameSchema,

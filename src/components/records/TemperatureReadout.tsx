@@ -1,25 +1,21 @@
 import { formatTemperature, parseTemperature } from '@lidmark/domain';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSite } from '../../hooks/useSession';
-import { spacing, type Tone } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppPressable, AppText, Icon, StatusBadge, useAnnouncement } from '../ui';
+import type { Badge } from './recordText';
 
 /** Below this window height, the keypad leaves no room for the largest type. */
 const SHORT_WINDOW_HEIGHT = 700;
 
-export interface Verdict {
-  label: string;
-  tone: Tone;
-}
-
-export function useIsShortWindow(): boolean {
+function useIsShortWindow(): boolean {
   return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
 
 interface TemperatureReadoutProps {
   /** The keypad's text, in the site's unit. */
   text: string;
-  verdict: Verdict | null;
+  verdict: Badge | null;
   /** Given once the keypad is hidden; pressing the reading brings it back. */
   onEdit?: () => void;
 }
@@ -66,7 +62,7 @@ export function TemperatureReadout({ text, verdict, onEdit }: TemperatureReadout
 const styles = StyleSheet.create({
   readout: { alignItems: 'center' },
   editable: {
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,0 +1,27 @@
+import { isManager } from '@lidmark/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { AccessGuard } from '../../../../src/components/app/AccessGuard';
+import { ScheduleEditor } from '../../../../src/components/records/schedules/ScheduleEditor';
+import { EmptyView, navigateBack, ScreenLayout } from '../../../../src/components/ui';
+import { useRow } from '../../../../src/hooks/useRows';
+
+export default function EditScheduleScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const schedule = useRow('schedules', id);
+  return (
+    <AccessGuard isAllowed={isManager}>
+      {schedule ? (
+        <ScheduleEditor schedule={schedule} />
+      ) : (
+        <ScreenLayout title="Edit check">
+          <EmptyView
+            illustration="search"
+            title="Check not found"
+            message="It may belong to another site."
+            action={{ label: 'Go back', onPress: navigateBack }}
+          />
+        </ScreenLayout>
+      )}
+    </AccessGuard>
+  );
+}

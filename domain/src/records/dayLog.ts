@@ -1,0 +1,60 @@
+import { compareByTimeAndId } from '../batches/foldEvents';
+import { addCalendarDays } from '../common';
+import { listChecks, type Check, type ChecklistQuery } from './checklist';
+import { getOriginalRecordId, resolveCorrections, type ResolvedRecord } from './corrections';
+import { CHECK_OPENS_BEFORE_MS } from './occurrences';
+import type { SafetyRecord } from './schema';
+import { getWorkingDayBounds, type WorkingDayRules } from './workingDay';
+
+/** Everything about one working day. Each observation is in `checks` or in `otherRecords`. */
+export interface DayLog {
+  checks: Check[];
+  /** Unscheduled, repeated, or logged for a check that no longer exists. Newest first. */
+  otherRecords: ResolvedRecord[];
+  isClosed: boolean;
+}
+
+/** The instant that decides a record's working day. */
+function getFilingTime(record: SafetyRecord): number {
+  return record.scheduledAt ?? record.at;
+}
+
+/** Selects what `buildDayLog` needs of `records`, so that each minute's tick reads only those. */
+export function selectDayRecords(
+  records: Iterable<SafetyRecord>,
+  date: string,
+  rules: WorkingDayRules,
+): SafetyRecord[] {
+  const { startsAt, endsAt } = getWorkingDayBounds(date, rules);
+  const allRecords = [...records];
+  const originalIds = new Set<string>();
+  for (const record of allRecords) {
+    const time = getFilingTime(record);
+    const isInRange = time >= startsAt && time < endsAt + CHECK_OPENS_BEFORE_MS;
+    if (isInRange && record.correctsId === null) originalIds.add(record.id);
+  }
+  return allRecords.filter((record) => originalIds.has(getOriginalRecordId(record)));
+}
+
+type DayLogQuery = Omit<ChecklistQuery, 'fromDate' | 'toDate' | 'records'> & {
+  records: readonly SafetyRecord[];
+  date: string;
+};
+
+/** Until the day ends, its checks include those of the next day that have already opened. */
+export function buildDayLog(query: DayLogQuery): DayLog {
+  const { date, records, settings, zone, now } = query;
+  const rules = { zone, workingDayEnd: settings.workingDayEnd };
+  const { startsAt, endsAt } = getWorkingDayBounds(date, rules);
+  const checks = listChecks({ ...query, fromDate: date, toDate: addCalendarDays(date, 1) }).filter(
+    ({ workingDate, opensAt }) => workingDate === date || (opensAt <= now && now < endsAt),
+  );
+  const checkRecordIds = new Set(checks.map(({ record }) => record?.original.id));
+  const otherRecords = resolveCorrections(records)
+    .filter(({ original }) => {
+      const time = getFilingTime(original);
+      return time >= startsAt && time < endsAt && !checkRecordIds.has(original.id);
+    })
+    .sort((left, right) => compareByTimeAndId(right.original, left.original));
+  return { checks, otherRecords, isClosed: settings.closedDates.includes(date) };
+}
