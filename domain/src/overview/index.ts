@@ -1,1 +1,2 @@
+export * from './buildOverview';
 export * from './routes';

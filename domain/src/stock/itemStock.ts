@@ -28,8 +28,13 @@ export interface ItemStock {
   firstExpiresAt: number;
 }
 
+/** False for custom and archived items, which cannot be received and are never low. */
+export function isInCatalog(item: CatalogItem): boolean {
+  return !item.custom && !item.archived;
+}
+
 export function getActiveThreshold(item: CatalogItem): number | null {
-  return item.custom || item.archived ? null : item.lowStockThreshold;
+  return isInCatalog(item) ? item.lowStockThreshold : null;
 }
 
 export function groupOpenBatches(batches: StockRows['batches']): Map<string, Batch[]> {

@@ -1,0 +1,98 @@
+import { filterStock, searchStock } from '@lidmark/domain';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { ItemPane } from '../../../src/components/stock/ItemPane';
+import { listFilterOptions } from '../../../src/components/stock/stockFilterText';
+import { StockList } from '../../../src/components/stock/StockList';
+import { UNFILTERED_VIEW, useStockView } from '../../../src/components/stock/useStockView';
+import {
+  Button,
+  ChipGroup,
+  IconButton,
+  ScreenLayout,
+  SearchField,
+  SplitView,
+  useIsWideLayout,
+} from '../../../src/components/ui';
+import { useStockSummary } from '../../../src/hooks/useStockSummary';
+
+function openItem(itemId: string): void {
+  router.navigate(`/stock/${itemId}`);
+}
+
+export default function StockScreen() {
+  const summary = useStockSummary();
+  const isWide = useIsWideLayout();
+  const { view, updateView } = useStockView();
+  const query = useDeferredValue(view.query);
+  const filteredStocks = useMemo(() => filterStock(summary, view.filter), [summary, view.filter]);
+  const stocks = useMemo(() => searchStock(filteredStocks, query), [filteredStocks, query]);
+  const [chosenItemId, setChosenItemId] = useState<string>();
+  const selectedItem = isWide
+    ? (stocks.find(({ item }) => item.id === chosenItemId) ?? stocks[0])?.item
+    : undefined;
+
+  const list = (
+    <StockList
+      stocks={stocks}
+      view={view}
+      selectedItemId={selectedItem?.id}
+      onOpen={isWide ? setChosenItemId : openItem}
+      onClearView={() => updateView(UNFILTERED_VIEW)}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      variant="tab"
+      title="Stock"
+      isWide
+      isScrollable={false}
+      headerAction={
+        <>
+          <IconButton
+            icon="clipboard-outline"
+            accessibilityLabel="Stock count"
+            onPress={() => router.navigate('/stock/count')}
+          />
+          <Button
+            label="Receive"
+            icon="add"
+            variant="secondary"
+            isCompact
+            onPress={() => router.navigate('/receive')}
+          />
+        </>
+      }
+      footer={
+        view.filter === 'expired' &&
+        summary.expiredBatchCount > 0 && (
+          <Button
+            label="Discard expired batches"
+            icon="trash-outline"
+            variant="danger"
+            onPress={() => router.navigate('/stock/expired')}
+          />
+        )
+      }
+    >
+      <SearchField
+        placeholder="Search stock"
+        value={view.query}
+        onChangeText={(text) => updateView({ query: text })}
+      />
+      <ChipGroup
+        accessibilityLabel="Filter stock"
+        isScrollable
+        options={listFilterOptions(summary.itemCounts, view.filter)}
+        value={view.filter}
+        onChange={(filter) => updateView({ filter })}
+      />
+      {selectedItem ? (
+        <SplitView list={list} detail={<ItemPane key={selectedItem.id} item={selectedItem} />} />
+      ) : (
+        list
+      )}
+    </ScreenLayout>
+  );
+}

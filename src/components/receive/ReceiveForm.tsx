@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { listDeliveries, type AcceptedDelivery } from '@lidmark/domain';
+import { useMemo, useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useToday } from '../../hooks/useNow';
+import {
+  Button,
+  DiscardChangesSheet,
+  navigateBack,
+  ScreenLayout,
+  useUnsavedChangesGuard,
+} from '../ui';
+import { DeliveryCheckFields } from './DeliveryCheckFields';
+import { ItemFields } from './ItemFields';
+import { LabelFields } from './LabelFields';
+import {
+  BLANK_VALUES,
+  createReceiveSchema,
+  getCarriedValues,
+  type ReceiveFormValues,
+} from './receiveSchema';
+import { SupplierFields } from './SupplierFields';
+import { UseByField } from './UseByField';
+import { useSaveDelivery } from './useSaveDelivery';
+
+interface ReceiveFormProps {
+  initialValues: Partial<ReceiveFormValues>;
+  /** Present when the form adds a line of a shopping list to stock. */
+  shopping?: {
+    line: NonNullable<AcceptedDelivery['shoppingLine']>;
+    progressText: string;
+    isLastLine: boolean;
+  };
+  /** The caller mounts a new form. `carriedValues` is absent when a line was skipped. */
+  onNext: (carriedValues?: Partial<ReceiveFormValues>) => void;
+}
+
+export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProps) {
+  const { replica } = useAppRuntime();
+  const today = useToday();
+  const schema = useMemo(() => createReceiveSchema(today), [today]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { ...BLANK_VALUES, ...initialValues },
+  });
+  const { isDirty } = form.formState;
+  const isRejected = useWatch({ control: form.control, name: 'outcome' }) === 'rejected';
+  // Read once, so that a sync does not reorder the suggestions under the user's finger.
+  const [deliveries] = useState(() => listDeliveries(replica.getState().rows.batches));
+  const saveDelivery = useSaveDelivery(shopping?.line);
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
+  const hasSubmittedRef = useRef(false);
+
+  function leaveForm() {
+    allowLeaving();
+    navigateBack();
+  }
+
+  function submitForm(afterSave: 'leave' | 'next') {
+    return form.handleSubmit(async (values) => {
+      // There are two save buttons, and the form can be tapped while the screen slides away.
+      if (hasSubmittedRef.current) return;
+      hasSubmittedRef.current = true;
+      if (!(await saveDelivery(values))) hasSubmittedRef.current = false;
+      else if (afterSave === 'leave') leaveForm();
+      else onNext(getCarriedValues(values));
+    })();
+  }
+
+  function skipLine() {
+    setIsConfirmingSkip(false);
+    if (shopping?.isLastLine) leaveForm();
+    else onNext();
+  }
+
+  const hasNextLine = shopping !== undefined && !shopping.isLastLine;
+  const saveLabel = isRejected ? 'Save rejection' : 'Add to stock';
+
+  return (
+    <ScreenLayout
+      title="Receive stock"
+      subtitle={shopping?.progressText}
+      headerAction={
+        shopping && (
+          <Button
+            label="Skip"
+            variant="text"
+            isCompact
+            onPress={isDirty ? () => setIsConfirmingSkip(true) : skipLine}
+          />
+        )
+      }
+      footer={
+        <>
+          <Button
+            label={hasNextLine ? 'Save and next' : saveLabel}
+            onPress={() => submitForm(hasNextLine ? 'next' : 'leave')}
+          />
+          {!shopping && (
+            <Button
+              label="Save and add another"
+              variant="secondary"
+              isCompact
+              onPress={() => submitForm('next')}
+            />
+          )}
+        </>
+      }
+    >
+      <ItemFields form={form} deliveries={deliveries} isItemFixed={shopping !== undefined} />
+      <UseByField form={form} />
+      <SupplierFields form={form} deliveries={deliveries} />
+      <DeliveryCheckFields form={form} />
+      {!isRejected && <LabelFields form={form} />}
+      {discardSheet}
+      <DiscardChangesSheet
+        isOpen={isConfirmingSkip}
+        onClose={() => setIsConfirmingSkip(false)}
+        onConfirm={skipLine}
+      />
+    </ScreenLayout>
+  );
+}
