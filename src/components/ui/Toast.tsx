@@ -16,7 +16,7 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions) {
 
   const backgroundColor = tone === 'success' ? colors.primary : colors[toneColors[tone].foreground];
   return (
-    <View style={[styles.card, { backgroundColor }]}>
+    <View style={[styles.card, !action && styles.touchTransparent, { backgroundColor }]}>
       <Icon name={TONE_ICONS[tone]} color={tone === 'success' ? 'successFill' : 'textInverse'} />
       <AppText color="textInverse" style={styles.message}>
         {message}
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
+  // The toast covers the header, whose back button must stay usable.
+  touchTransparent: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
