@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServerSubmit } from '../../src/components/app/useServerSubmit';
+import { BrandHeader } from '../../src/components/auth/BrandHeader';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../src/components/auth/inputProps';
 import {
   AlertBanner,
@@ -14,11 +15,9 @@ import {
   FormPasswordField,
   FormTextField,
   ScreenLayout,
-  Wordmark,
 } from '../../src/components/ui';
 import { useAppRuntime } from '../../src/hooks/useAppRuntime';
 import { SessionContext } from '../../src/hooks/useSession';
-import { spacing } from '../../src/theme';
 import { describeErrorCode } from '../../src/utils/describeError';
 
 export default function SignInScreen() {
@@ -45,12 +44,7 @@ export default function SignInScreen() {
       onBack={() => router.dismissTo('/switch-user')}
       footer={<Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />}
     >
-      <View style={styles.brand}>
-        <Wordmark size={64} />
-        <AppText variant="bodyLarge" color="textSecondary" align="center">
-          Labels, stock and checks for your kitchen
-        </AppText>
-      </View>
+      <BrandHeader />
       {notice ? <AlertBanner title={notice} /> : null}
       <FormTextField
         control={form.control}
@@ -78,12 +72,5 @@ export default function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xl,
-  },
   note: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -24,9 +24,10 @@ function findRequest(database: FakeDatabase, userId: string): StoredDeletionRequ
   return [...database.deletionRequests.values()].find((request) => request.userId === userId);
 }
 
-function findOrCreateRequest(
-  { database, now }: UserContext,
+export function findOrCreateDeletionRequest(
+  database: FakeDatabase,
   userId: string,
+  now: number,
 ): StoredDeletionRequest {
   const request = findRequest(database, userId) ?? {
     id: generateId(),
@@ -95,7 +96,7 @@ export const teamHandlers: FakeHandlers<typeof teamRoutes> = {
   anonymiseTeamMember(context, { params }) {
     const { after } = prepareAnonymisation(readTeam(context), params.userId);
     saveUser(context, after, { password: generateId() });
-    findOrCreateRequest(context, after.id).status = 'done';
+    findOrCreateDeletionRequest(context.database, after.id, context.now).status = 'done';
     return {};
   },
 
@@ -103,7 +104,11 @@ export const teamHandlers: FakeHandlers<typeof teamRoutes> = {
     context.database.buildAccount(saveUser(context, prepareProfileUpdate(context.user, body))),
 
   requestDataDeletion(context) {
-    const { requestedAt } = findOrCreateRequest(context, context.user.id);
+    const { requestedAt } = findOrCreateDeletionRequest(
+      context.database,
+      context.user.id,
+      context.now,
+    );
     const user = saveUser(context, context.user, { deletionRequestedAt: requestedAt });
     return context.database.buildAccount(user);
   },

@@ -1,18 +1,12 @@
-import { formatCount } from '@lidmark/domain';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { listMoreSections } from '../../../src/components/settings/moreLinks';
 import { SignOutButton } from '../../../src/components/settings/SignOutButton';
+import { DeletionRequestsRow } from '../../../src/components/team/DeletionRequestsRow';
 import { PersonAvatar } from '../../../src/components/team/PersonAvatar';
 import { SwitchUserButton } from '../../../src/components/sharedDevice/SwitchUserButton';
 import { ROLE_TEXT } from '../../../src/components/team/teamText';
-import {
-  AlertBanner,
-  ListGroup,
-  ListItem,
-  ScreenLayout,
-  SectionHeader,
-} from '../../../src/components/ui';
+import { ListGroup, ListItem, ScreenLayout, SectionHeader } from '../../../src/components/ui';
 import { usePendingDeletionCount } from '../../../src/hooks/usePendingDeletionCount';
 import { useAccount, useSite } from '../../../src/hooks/useSession';
 
@@ -31,15 +25,8 @@ export default function MoreScreen() {
           subtitle={`${ROLE_TEXT[role].name} · ${site.name}`}
           onPress={() => router.navigate('/settings/profile')}
         />
+        {pendingDeletionCount > 0 && <DeletionRequestsRow />}
       </ListGroup>
-      {pendingDeletionCount > 0 && (
-        <AlertBanner
-          tone="warning"
-          icon="file-tray-outline"
-          title={`${formatCount(pendingDeletionCount, 'deletion request')} waiting`}
-          action={{ label: 'Review', onPress: () => router.navigate('/deletion-requests') }}
-        />
-      )}
       {listMoreSections(account).map(({ title, links }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />

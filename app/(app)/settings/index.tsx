@@ -1,12 +1,12 @@
-import { formatLabelSize, isAdministrator, isManager, type PrinterConfig } from '@lidmark/domain';
+import { isAdministrator, isManager } from '@lidmark/domain';
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 import { CheckAlertsRow } from '../../../src/components/settings/CheckAlertsRow';
 import { DataDeletionRow } from '../../../src/components/settings/DataDeletionRow';
 import { DayCountDatingRow } from '../../../src/components/settings/DayCountDatingRow';
+import { DeviceSettings } from '../../../src/components/settings/DeviceSettings';
 import { SignOutButton } from '../../../src/components/settings/SignOutButton';
-import { PersonAvatar } from '../../../src/components/team/PersonAvatar';
 import { DeletionRequestsRow } from '../../../src/components/team/DeletionRequestsRow';
+import { PersonAvatar } from '../../../src/components/team/PersonAvatar';
 import {
   AppText,
   ListGroup,
@@ -14,18 +14,12 @@ import {
   ScreenLayout,
   SectionHeader,
 } from '../../../src/components/ui';
-import { useAppRuntime } from '../../../src/hooks/useAppRuntime';
-import { useSite, useUser } from '../../../src/hooks/useSession';
-
-function describePrinter(config: PrinterConfig | null): string {
-  return config ? `${config.host}:${config.port} · ${formatLabelSize(config)}` : 'Not set up';
-}
+import { useServices } from '../../../src/hooks/useAppRuntime';
+import { useUser } from '../../../src/hooks/useSession';
 
 export default function SettingsScreen() {
   const user = useUser();
-  const site = useSite();
-  const runtime = useAppRuntime();
-  const printerConfig = useStore(runtime.printerConfig, (state) => state.value);
+  const { appVersion } = useServices();
 
   return (
     <ScreenLayout title="Settings">
@@ -41,30 +35,17 @@ export default function SettingsScreen() {
           title="Change password"
           onPress={() => router.navigate('/settings/password')}
         />
-        {isManager(user) && <CheckAlertsRow />}
       </ListGroup>
 
       <SectionHeader title="This device" />
-      <ListGroup>
-        <ListItem
-          icon="print-outline"
-          title="Printer"
-          subtitle={describePrinter(printerConfig)}
-          onPress={() => router.navigate('/printer')}
-        />
-        <ListItem
-          icon="tablet-portrait-outline"
-          title="Shared device"
-          subtitle="Switch between people with a PIN"
-          onPress={() => router.navigate('/shared-device')}
-        />
-      </ListGroup>
+      <DeviceSettings />
 
       {isManager(user) && (
         <>
-          <SectionHeader title={`Labels at ${site.name}`} />
+          <SectionHeader title="Food safety" />
           <ListGroup>
             <DayCountDatingRow />
+            <CheckAlertsRow />
           </ListGroup>
         </>
       )}
@@ -82,7 +63,7 @@ export default function SettingsScreen() {
 
       <SignOutButton />
       <AppText variant="caption" color="textSecondary" align="center">
-        Lidmark version {runtime.services.appVersion}
+        Lidmark version {appVersion}
       </AppText>
     </ScreenLayout>
   );

@@ -62,7 +62,7 @@ export function canEditMember(actor: User, member: TeamMember): boolean {
   return isAdministrator(actor) || canManageMember(actor, member);
 }
 
-export function isLastAdministrator(users: readonly TeamMember[], userId: string): boolean {
+function isLastAdministrator(users: readonly TeamMember[], userId: string): boolean {
   const administrators = users.filter((user) => isAdministrator(user) && user.status === 'active');
   return administrators.length === 1 && administrators[0]?.id === userId;
 }

@@ -16,7 +16,7 @@ export function CheckAlertsRow() {
   return (
     <SwitchRow
       title="Check alerts by e-mail"
-      subtitle="When a check fails or is missed at your sites"
+      subtitle="Get an e-mail when a check fails or is missed at one of your sites"
       value={change.isPending ? change.variables : user.receivesCheckAlerts}
       isDisabled={change.isPending}
       onChange={change.mutate}

@@ -56,8 +56,8 @@ export function DataDeletionRow() {
       <ConfirmSheet
         isOpen={openSheet === 'withdraw'}
         onClose={closeSheet}
-        title="Waiting for your administrator"
-        message="You can keep using Lidmark until your data is deleted, and change your mind until then."
+        title="Request pending"
+        message="You can keep using Lidmark until your administrator deletes your data, and change your mind until then."
         confirmLabel="Withdraw request"
         cancelLabel="Keep request"
         onConfirm={() => sendChange('withdrawDeletionRequest', 'Request withdrawn')}

@@ -46,7 +46,7 @@ export function DayCountDatingRow() {
     <>
       <SwitchRow
         title="Day-count dating"
-        subtitle="The prep day is day 1, as in the US Food Code"
+        subtitle={`At ${site.name}, the prep day counts as day 1, as in the US Food Code`}
         value={datingMode === 'dayCount'}
         onChange={(isOn) => setNextMode(isOn ? 'dayCount' : 'elapsed')}
       />

@@ -77,7 +77,7 @@ export function MemberActions({ member }: { member: TeamMember }) {
       <ConfirmSheet
         isOpen={confirmation === 'status'}
         onClose={closeConfirmation}
-        title={`${isActive ? 'Disable' : 'Enable'} ${displayName}’s account?`}
+        title={`${isActive ? 'Disable' : 'Enable'} ${displayName}?`}
         message={
           isActive
             ? 'They are signed out on every device and can’t sign in. Their labels and records stay, and you can enable them again.'

@@ -1,5 +1,6 @@
 import {
   compareKeys,
+  isAdministrator,
   matchesSearchTerms,
   splitSearchTerms,
   toSearchKey,
@@ -36,11 +37,15 @@ function buildSections(members: readonly TeamMember[], query: string): ListSecti
 
 function MemberRow({ member }: { member: TeamMember }) {
   const { user, sites } = useAccount();
+  const hasSeveralSites = !isAdministrator(member) && member.siteIds.length > 1;
+  const sitesText = hasSeveralSites
+    ? `${member.siteIds.length} sites`
+    : describeSites(member, sites);
   return (
     <ListItem
       leading={<PersonAvatar name={member.displayName} />}
       title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
-      subtitle={`${ROLE_TEXT[member.role].name} · ${describeSites(member, sites)}`}
+      subtitle={`${ROLE_TEXT[member.role].name} · ${sitesText}`}
       trailing={<MemberStatusBadge member={member} />}
       onPress={() => router.navigate(`/team/${member.id}`)}
     />

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: spacing.xs },
 });
