@@ -40,7 +40,7 @@ export function SegmentTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  tabs: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.lg },
+  tabs: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
