@@ -62,6 +62,7 @@ export function createDemoAccounts(now: number): DemoAccounts {
       createColleague('Ben Fraser', 'ben@lidmark.test', {
         siteIds: [DEMO_SITE_ID],
         status: 'disabled',
+        deletionRequestedAt: now - 3 * DAY_MS,
       }),
     ],
   };

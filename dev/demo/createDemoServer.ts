@@ -1,6 +1,8 @@
 import type { Role } from '@lidmark/domain';
 import { FakeServer } from '../api/FakeServer';
+import { findOrCreateDeletionRequest } from '../api/teamHandlers';
 import { createDemoData, createEmptyData } from './createDemoData';
+import { listDemoPhotos } from './photos';
 
 interface DemoServerOptions {
   getCurrentTime: () => number;
@@ -21,7 +23,14 @@ export function createDemoServer({
   const { database } = server;
   database.saveOrganization(data.organization);
   for (const site of data.sites) database.saveSite(site);
-  for (const user of data.users) database.saveUser(user);
+  for (const user of data.users) {
+    database.saveUser(user);
+    if (user.deletionRequestedAt === null) continue;
+    findOrCreateDeletionRequest(database, user.id, user.deletionRequestedAt);
+  }
   database.writeRows(data.rows);
+  for (const { id, siteId, bytes } of listDemoPhotos(data.rows.records)) {
+    database.photos.set(id, { siteId, bytes });
+  }
   return server;
 }

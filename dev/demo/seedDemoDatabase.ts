@@ -5,10 +5,12 @@ import {
   runTransaction,
   type Queryable,
 } from '../../server/src/database/database';
-import { organizations, sites } from '../../server/src/database/schema';
+import { organizations, photos, sites } from '../../server/src/database/schema';
 import { incrementVersion } from '../../server/src/sync/versionLock';
 import { writeRows } from '../../server/src/sync/writeRows';
+import { insertDeletionRequest } from '../../server/src/team/deletionRequests';
 import { createDemoData, type DemoData } from './createDemoData';
+import { listDemoPhotos } from './photos';
 
 async function insertDemoData(transaction: Queryable, data: DemoData): Promise<boolean> {
   const { id: orgId, createdAt } = data.organization;
@@ -26,9 +28,14 @@ async function insertDemoData(transaction: Queryable, data: DemoData): Promise<b
       createdAt,
       passwordHash: await hashPassword(password),
     });
+    if (user.deletionRequestedAt === null) continue;
+    await insertDeletionRequest(transaction, user.id, user.deletionRequestedAt);
   }
   const versionState = await incrementVersion(transaction, orgId);
   await writeRows({ transaction, orgId, ...versionState }, data.rows);
+  for (const { bytes, ...photo } of listDemoPhotos(data.rows.records)) {
+    await transaction.insert(photos).values({ ...photo, content: Buffer.from(bytes) });
+  }
   return true;
 }
 
