@@ -1,4 +1,5 @@
 const ESM_ONLY_PACKAGES = ['@noble', 'any-ascii', 'jose', 'uuid'];
+const ESM_ONLY_PDF_PACKAGES = ['brotli', 'dfa', 'fontkit', 'linebreak', 'png-js', 'unicode-'];
 const REACT_NATIVE_PACKAGES = [
   '@expo',
   '@gorhom',
@@ -43,7 +44,9 @@ module.exports = {
         '<rootDir>/test/{contract,dev,domain,printer,server,services,stores,sync}/**/*.test.ts',
       ],
       transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/support/esbuildTransformer.js' },
-      transformIgnorePatterns: [buildTransformIgnorePattern(ESM_ONLY_PACKAGES)],
+      transformIgnorePatterns: [
+        buildTransformIgnorePattern([...ESM_ONLY_PACKAGES, ...ESM_ONLY_PDF_PACKAGES]),
+      ],
     },
     createAppProject(
       'ios',

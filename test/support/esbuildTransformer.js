@@ -1,3 +1,4 @@
+const { pathToFileURL } = require('node:url');
 const { transformSync } = require('esbuild');
 
 /** Jest transformer for tests that run in plain Node.js, where Expo's Babel preset is not needed. */
@@ -11,6 +12,8 @@ module.exports = {
       target: 'node20',
       // Jest's CommonJS runtime has no import(), so esbuild must convert it to require().
       supported: { 'dynamic-import': false },
+      // pdfkit's dependencies locate their data files through import.meta.url.
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(sourcePath).href) },
       sourcemap: true,
     });
     return { code, map };
