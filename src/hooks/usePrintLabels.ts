@@ -1,13 +1,18 @@
 import { useCallback } from 'react';
+import Toast from 'react-native-toast-message';
 import type { PrintOrder, PrintOutcome } from '../stores/printStore';
 import { describeError } from '../utils/describeError';
 import { showToast } from '../utils/showToast';
 import { useAppRuntime } from './useAppRuntime';
 import { useAccount, useSite } from './useSession';
 
+const COUNT_NOT_STORED_MESSAGE =
+  'Printed, but the label count wasn’t saved: this phone’s storage is full.';
+
 export interface PrintLabelsResult {
   /** True when the order's intents were stored, even if the printer then failed. */
   isSaved: boolean;
+  /** True when every label was written and counted. Any other outcome has been shown already. */
   isPrinted: boolean;
   writtenCount: number;
 }
@@ -15,7 +20,7 @@ export interface PrintLabelsResult {
 function toResult(outcome: PrintOutcome): PrintLabelsResult {
   return {
     isSaved: outcome.status !== 'refused',
-    isPrinted: outcome.status === 'printed',
+    isPrinted: outcome.status === 'printed' && outcome.isCountStored,
     writtenCount: outcome.status === 'refused' ? 0 : outcome.writtenCount,
   };
 }
@@ -31,8 +36,14 @@ export function usePrintLabels(): (order: PrintOrder) => Promise<PrintLabelsResu
   return useCallback(
     async (order) => {
       try {
-        const result = toResult(await print.getState().printLabels(account, site, order));
+        const outcome = await print.getState().printLabels(account, site, order);
+        const result = toResult(outcome);
         services.haptics.playFeedback(result.isPrinted ? 'success' : 'error');
+        // The confirmation of an earlier print would cover the failure banner.
+        if (outcome.status === 'failed') Toast.hide();
+        if (outcome.status !== 'refused' && !outcome.isCountStored) {
+          showToast({ message: COUNT_NOT_STORED_MESSAGE, tone: 'warning' });
+        }
         return result;
       } catch (error) {
         showToast({ message: describeError(error), tone: 'danger' });

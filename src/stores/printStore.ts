@@ -1,26 +1,23 @@
 import {
-  buildLabelLayout,
-  buildLabelZpl,
-  getBatchLabelContent,
-  isBatchOpen,
+  countCopies,
   type Account,
-  type LabelContent,
   type MutationIntent,
   type PrinterConfig,
-  type ReadonlyRowMaps,
   type Site,
 } from '@lidmark/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LabelPrinter, PrinterFault } from '../services/printer/LabelPrinter';
 import type { MutationDispatcher } from './mutationDispatcher';
-import type { StoredValueStore } from './storedValueStore';
+import {
+  buildJobs,
+  prepareLabels,
+  splitWrittenLabels,
+  subtractCopies,
+  type LabelRequest,
+} from './print/labelRequests';
+import type { StoredValues, StoredValueStore } from './storedValueStore';
 
-export interface LabelRequest {
-  batchId: string;
-  copies: number;
-  /** Clears the batch's allergen warning once every copy is written. */
-  isCorrection?: boolean;
-}
+export type { LabelRequest };
 
 export interface PrintOrder {
   /** Stored before the first label is sent; usually what creates the batches. */
@@ -30,24 +27,38 @@ export interface PrintOrder {
 
 /** Why an order was refused. Nothing was stored or sent. */
 export type PrintRefusal =
-  { reason: 'printerNotSetUp' | 'clockWrong' } | { reason: 'labelTooSmall'; message: string };
+  | { reason: 'printerNotSetUp' | 'clockWrong' }
+  | { reason: 'labelTooSmall'; itemName: string; message: string };
 
 export type PrintOutcome =
   | { status: 'refused'; refusal: PrintRefusal }
-  | { status: 'printed' | 'failed'; writtenCount: number };
+  | {
+      status: 'printed' | 'failed';
+      writtenCount: number;
+      /** False when the labels were written but their print count could not be stored. */
+      isCountStored: boolean;
+    };
+
+interface UnprintedLabel extends LabelRequest {
+  siteId: string;
+}
 
 export interface PrintState {
+  /** The total over all orders that are being sent. */
   progress: { writtenCount: number; totalCount: number } | null;
   /** The last refusal, until it is dismissed. */
   refusal: PrintRefusal | null;
   /** Labels of saved batches that did not reach the printer, until retried or dismissed. */
-  failure: { fault: PrinterFault; siteId: string; labels: readonly LabelRequest[] } | null;
-  /** Rejects with `DomainError` or `StorageError` when `intents` cannot be stored. */
+  failedLabels: readonly UnprintedLabel[];
+  /** The last cause of `failedLabels`. Null when they were left over from an earlier launch. */
+  failureFault: PrinterFault | null;
+  /** What the printer at `config` last reported, to a status query or to a print. */
+  printerStatus: { config: PrinterConfig; fault: PrinterFault | null; checkedAt: number } | null;
+  /** Rejects with `DomainError` or `StorageError` only when `intents` were not stored. */
   printLabels(account: Account, site: Site, order: PrintOrder): Promise<PrintOutcome>;
-  /** Sends only the labels in `failure`. */
-  retryLabels(account: Account, site: Site): Promise<PrintOutcome>;
+  checkPrinter(): Promise<void>;
   dismissRefusal(): void;
-  dismissFailure(): void;
+  dismissFailure(siteId: string): void;
 }
 
 export type PrintStore = StoreApi<PrintState>;
@@ -56,56 +67,22 @@ interface Dependencies {
   printer: LabelPrinter;
   printerConfig: StoredValueStore<PrinterConfig | null>;
   isClockWrong: StoredValueStore<boolean>;
+  storedValues: StoredValues;
   dispatcher: MutationDispatcher;
+  getCurrentTime(): number;
 }
 
-interface PreparedLabel extends LabelRequest {
-  content: LabelContent;
-}
-
-/** Leaves out batches that were closed meanwhile: their food must not get a new sticker. */
-function prepareLabels(
-  rows: ReadonlyRowMaps,
-  { people }: Account,
-  site: Site,
-  requests: readonly LabelRequest[],
-): PreparedLabel[] {
-  return requests.flatMap((request) => {
-    const batch = rows.batches.get(request.batchId);
-    if (!batch || !isBatchOpen(batch)) return [];
-    const creatorName = people.find((person) => person.id === batch.createdBy)?.displayName ?? '';
-    const item = rows.items.get(batch.itemId);
-    return { ...request, content: getBatchLabelContent(batch, item, creatorName, site) };
-  });
-}
-
-/** Splits `labels` after `writtenCount` copies into print records and unwritten requests. */
-function splitWrittenLabels(labels: readonly PreparedLabel[], writtenCount: number) {
-  const intents: MutationIntent[] = [];
-  const unwritten: LabelRequest[] = [];
-  let remainingCount = writtenCount;
-  for (const { content, ...request } of labels) {
-    const copies = Math.min(request.copies, remainingCount);
-    remainingCount -= copies;
-    const isComplete = copies === request.copies;
-    if (!isComplete) unwritten.push({ ...request, copies: request.copies - copies });
-    if (copies === 0) continue;
-    intents.push({
-      type: 'batch.recordPrint',
-      payload: {
-        batchId: request.batchId,
-        copies,
-        printedCode: content.labelCode,
-        printedExpiresAt: content.expiresAt,
-        ...(request.isCorrection && isComplete && { correctedAllergens: [...content.allergens] }),
-      },
-    });
-  }
-  return { intents, unwritten };
+/** An order that was handed to the printer and has no result yet. */
+interface Transfer {
+  labels: readonly UnprintedLabel[];
+  writtenCount: number;
 }
 
 export function createPrintStore(dependencies: Dependencies): PrintStore {
-  const { printer, printerConfig, isClockWrong, dispatcher } = dependencies;
+  const { printer, printerConfig, isClockWrong, dispatcher, getCurrentTime } = dependencies;
+  const storedLabels = dependencies.storedValues.getStore<UnprintedLabel[]>('unprintedLabels', []);
+  const transfers = new Set<Transfer>();
+  let configInQuery: PrinterConfig | null = null;
 
   return createStore((set, get) => {
     function refuseOrder(refusal: PrintRefusal): PrintOutcome {
@@ -113,22 +90,37 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
       return { status: 'refused', refusal };
     }
 
-    function listFailedLabels(siteId: string): readonly LabelRequest[] {
-      const { failure } = get();
-      return failure?.siteId === siteId ? failure.labels : [];
+    function listTransferredLabels(): UnprintedLabel[] {
+      return [...transfers].flatMap(({ labels }) => labels);
     }
 
-    /** Forgets earlier failures of `batchIds`, so that Retry never repeats a written label. */
-    function forgetFailedLabels(batchIds: readonly string[]): void {
-      const { failure } = get();
-      const labels = failure?.labels.filter(({ batchId }) => !batchIds.includes(batchId)) ?? [];
-      set({ failure: failure && labels.length > 0 ? { ...failure, labels } : null });
+    function publishProgress(): void {
+      const writtenCount = [...transfers].reduce((sum, transfer) => sum + transfer.writtenCount, 0);
+      const totalCount = countCopies(listTransferredLabels());
+      set({ progress: transfers.size > 0 ? { writtenCount, totalCount } : null });
+    }
+
+    /** Also stores the labels in transfer, so that they are offered again if the app is killed. */
+    function setFailedLabels(failedLabels: readonly UnprintedLabel[]): void {
+      set({ failedLabels });
+      const labels = [...failedLabels, ...listTransferredLabels()];
+      // Full storage must not stop a label; the list in memory still serves Retry.
+      storedLabels
+        .getState()
+        .updateValue(() => labels)
+        .catch(() => undefined);
+    }
+
+    function setPrinterStatus(config: PrinterConfig, fault: PrinterFault | null): void {
+      set({ printerStatus: { config, fault, checkedAt: getCurrentTime() } });
     }
 
     return {
       progress: null,
       refusal: null,
-      failure: null,
+      failedLabels: storedLabels.getState().value,
+      failureFault: null,
+      printerStatus: null,
 
       async printLabels(account, site, { intents = [], labels: requests }) {
         const config = printerConfig.getState().value;
@@ -138,38 +130,53 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
         const scope = { actor: account.user, siteId: site.id };
         const rows = dispatcher.previewMutations(scope, intents);
         const labels = prepareLabels(rows, account, site, requests);
-        const jobs: string[] = [];
-        for (const { content, copies } of labels) {
-          const layout = buildLabelLayout(content, config);
-          if (!layout.fits)
-            return refuseOrder({ reason: 'labelTooSmall', message: layout.message });
-          jobs.push(...Array<string>(copies).fill(buildLabelZpl(layout)));
-        }
+        const built = buildJobs(labels, config);
+        if (!('jobs' in built)) return refuseOrder({ reason: 'labelTooSmall', ...built });
 
-        forgetFailedLabels(requests.map(({ batchId }) => batchId));
-        await dispatcher.dispatchMutations(scope, intents);
-        if (jobs.length === 0) return { status: 'printed', writtenCount: 0 };
+        // A retry has no intents, so it takes its labels from `failedLabels` before any await.
+        if (intents.length > 0) await dispatcher.dispatchMutations(scope, intents);
+        const addSiteId = (label: LabelRequest) => ({ ...label, siteId: site.id });
+        const transfer = {
+          labels: labels.map(({ content, ...label }) => addSiteId(label)),
+          writtenCount: 0,
+        };
+        if (labels.length > 0) transfers.add(transfer);
+        setFailedLabels(subtractCopies(get().failedLabels, requests));
+        if (labels.length === 0) return { status: 'printed', writtenCount: 0, isCountStored: true };
 
-        const totalCount = jobs.length;
-        set({ progress: { writtenCount: 0, totalCount } });
-        const { writtenCount, fault } = await printer.printJobs(config, jobs, (count) =>
-          set({ progress: { writtenCount: count, totalCount } }),
-        );
-        set({ progress: null });
+        publishProgress();
+        const { writtenCount, fault } = await printer.printJobs(config, built.jobs, (count) => {
+          transfer.writtenCount = count;
+          publishProgress();
+        });
+        transfers.delete(transfer);
+        publishProgress();
+        setPrinterStatus(config, fault);
 
         const written = splitWrittenLabels(labels, writtenCount);
-        if (fault) {
-          const failedLabels = [...listFailedLabels(site.id), ...written.unwritten];
-          set({ failure: { fault, siteId: site.id, labels: failedLabels } });
-        }
-        await dispatcher.dispatchMutations(scope, written.intents);
-        return { status: fault ? 'failed' : 'printed', writtenCount };
+        if (fault) set({ failureFault: fault });
+        setFailedLabels([...get().failedLabels, ...written.unwritten.map(addSiteId)]);
+        // Rejecting here would tell the caller that the batch was not saved, and invite a second.
+        const isCountStored = await dispatcher.dispatchMutations(scope, written.intents).then(
+          () => true,
+          () => false,
+        );
+        return { status: fault ? 'failed' : 'printed', writtenCount, isCountStored };
       },
 
-      retryLabels: (account, site) =>
-        get().printLabels(account, site, { labels: listFailedLabels(site.id) }),
+      async checkPrinter() {
+        const config = printerConfig.getState().value;
+        // A print waits for earlier queries, and a print in transfer reports the status itself.
+        if (!config || config === configInQuery || transfers.size > 0) return;
+        configInQuery = config;
+        const { fault } = await printer.queryStatus(config);
+        if (configInQuery === config) configInQuery = null;
+        setPrinterStatus(config, fault);
+      },
+
       dismissRefusal: () => set({ refusal: null }),
-      dismissFailure: () => set({ failure: null }),
+      dismissFailure: (siteId) =>
+        setFailedLabels(get().failedLabels.filter((label) => label.siteId !== siteId)),
     };
   });
 }

@@ -1,2 +1,4 @@
+export * from './lines';
 export * from './mutations';
+export * from './savedRuns';
 export * from './schema';
