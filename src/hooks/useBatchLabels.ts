@@ -24,7 +24,7 @@ export function useBatchLabels() {
         const { isPrinted, writtenCount } = await printLabels({ labels });
         if (!isPrinted) return;
         showToast({
-          message: `${formatCount(writtenCount, 'corrected label')} printed. Cover every old one.`,
+          message: `${formatCount(writtenCount, 'corrected label')} printed`,
         });
       },
     }),

@@ -96,8 +96,8 @@ export function AllergenWarningsScreen({ itemId }: { itemId?: string }) {
       <GroupedList
         header={
           <AlertBanner
-            title={`${formatCount(mislabelledBatches.length, 'batch has', 'batches have')} the wrong allergens`}
-            message="An allergen was added after these labels were printed. Print a corrected label for every container, and cover the old one. Dates and codes stay the same."
+            title={`${formatCount(mislabelledBatches.length, 'batch is', 'batches are')} missing an allergen`}
+            message="It was added after the labels were printed. Cover every old label with a corrected one. Dates and codes stay the same."
           />
         }
         sections={[

@@ -6,8 +6,8 @@ import {
   getRequiredAllergens,
   getSiteDate,
   isBatchOpen,
-  listMissingAllergens,
   STORAGE_NAMES,
+  subtractAllergens,
   type BatchWithItem,
   type SiteZone,
 } from '@lidmark/domain';
@@ -29,7 +29,8 @@ export function BatchSummary({ batch, item, zone }: BatchCardProps) {
   const total = formatQuantity(batch.quantity, unit);
   const amount = isBatchOpen(batch)
     ? `${formatQuantity(batch.remaining, unit)} left of ${total}`
-    : `None left of ${total}`;
+    : total;
+  const allergens = getRequiredAllergens(batch, item);
   const startLabel = batch.source === 'delivery' ? 'Received' : 'Prepared';
 
   return (
@@ -47,10 +48,12 @@ export function BatchSummary({ batch, item, zone }: BatchCardProps) {
           size={sizes.touchTarget}
         />
       </View>
-      <ProgressBar progress={batch.remaining / batch.quantity} accessibilityLabel="Amount left" />
+      {isBatchOpen(batch) && (
+        <ProgressBar progress={batch.remaining / batch.quantity} accessibilityLabel="Amount left" />
+      )}
       <AllergenChips
-        allergens={getRequiredAllergens(batch, item)}
-        highlighted={listMissingAllergens(batch, item)}
+        allergens={allergens}
+        highlighted={subtractAllergens(allergens, batch.allergensSnapshot)}
       />
       <FactGrid
         facts={[

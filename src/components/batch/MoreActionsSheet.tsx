@@ -70,9 +70,12 @@ export function MoreActionsSheet(props: MoreActionsSheetProps) {
 
   return (
     <FormSheet isOpen onClose={onClose} title="More actions" subtitle={describeRemaining(batch)}>
+      {stageTiles.length > 0 && (
+        <OptionTiles accessibilityLabel="Storage" options={stageTiles} onSelect={handleSelect} />
+      )}
       <OptionTiles
-        accessibilityLabel="Actions"
-        options={[...stageTiles, ...(isCoolingOffered ? [COOLING_TILE] : []), copyTile]}
+        accessibilityLabel="Other actions"
+        options={isCoolingOffered ? [copyTile, COOLING_TILE] : [copyTile]}
         onSelect={handleSelect}
       />
     </FormSheet>

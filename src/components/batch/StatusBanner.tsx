@@ -3,6 +3,7 @@ import {
   getFinalState,
   getSiteDate,
   getSiteTimeOfDay,
+  hasFailedCooling,
   listMissingAllergens,
   type Batch,
   type BatchWithItem,
@@ -10,6 +11,7 @@ import {
   type SiteZone,
 } from '@lidmark/domain';
 import { useNow } from '../../hooks/useNow';
+import { useRows } from '../../hooks/useRows';
 import { usePersonNames } from '../../hooks/useSession';
 import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
 import { AlertBanner } from '../ui';
@@ -61,6 +63,8 @@ function FinalStateBanner({ batch, finalState, zone }: FinalStateBannerProps) {
 /** Says at a glance whether the food may be used. */
 export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: SiteZone }) {
   const now = useNow();
+  const batches = useRows('batches');
+  const coolingLogs = useRows('coolingLogs');
   const { expiresAt } = batch;
   const finalState = getFinalState(batch);
   if (finalState) return <FinalStateBanner batch={batch} finalState={finalState} zone={zone} />;
@@ -69,18 +73,27 @@ export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: Site
   if (getBatchStatus(batch, now) === 'expired') {
     return <AlertBanner isSolid title={useBy} message="Do not use. Discard it now." />;
   }
+  if (hasFailedCooling(batch, batches, coolingLogs.values())) {
+    return (
+      <AlertBanner
+        isSolid
+        icon="thermometer"
+        title="Failed its cooling check"
+        message="Ask a manager before you use it."
+      />
+    );
+  }
   // A reassuring banner must not sit beside the warning for a missing allergen.
   if (listMissingAllergens(batch, item).length > 0) return null;
 
-  const timeLeft = `${formatDuration(expiresAt - now)} left`;
   return getSiteDate(expiresAt, zone) === getSiteDate(now, zone) ? (
     <AlertBanner
       tone="warning"
       icon="time"
-      title={`Use today · ${timeLeft}`}
-      message={`Use by ${getSiteTimeOfDay(expiresAt, zone)}`}
+      title="Use today"
+      message={`${formatDuration(expiresAt - now)} left, until ${getSiteTimeOfDay(expiresAt, zone)}`}
     />
   ) : (
-    <AlertBanner tone="success" title={`In date · ${timeLeft}`} message={useBy} />
+    <AlertBanner tone="success" title="In date" message={useBy} />
   );
 }

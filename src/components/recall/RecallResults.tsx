@@ -1,4 +1,4 @@
-import { groupByLineage, type Batch, type BatchLineage } from '@lidmark/domain';
+import { groupByLineage, isBatchOpen, type Batch, type BatchLineage } from '@lidmark/domain';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import type { DiscardStatus } from '../../hooks/useRecallDiscards';
 import { GroupedList, type ListSection } from '../ui';
@@ -9,13 +9,38 @@ interface RecallEntry {
   isSuccessor: boolean;
 }
 
-/** One outlined group for each lineage, all under one title. */
-function buildSections(title: string, lineages: BatchLineage[]): ListSection<RecallEntry>[] {
-  return lineages.map((lineage, lineageIndex) => ({
-    key: lineage[0].id,
-    title: lineageIndex === 0 ? title : undefined,
-    items: lineage.map((batch, index) => ({ batch, isSuccessor: index > 0 })),
-  }));
+type StatusByBatchId = ReadonlyMap<string, DiscardStatus>;
+
+const SECTION_TITLES = {
+  inStock: 'Still in the kitchen',
+  recalled: 'Recalled: take off the shelves',
+  finished: 'Used or discarded',
+};
+
+function getSectionTitle(lineage: BatchLineage, statusByBatchId: StatusByBatchId): string {
+  if (lineage.some((batch) => isOutstanding(batch, statusByBatchId.get(batch.id)))) {
+    return SECTION_TITLES.inStock;
+  }
+  // An open batch that is not outstanding has a discard in the queue.
+  const isRecalled = (batch: Batch) => isBatchOpen(batch) || batch.discardReason === 'recalled';
+  return lineage.some(isRecalled) ? SECTION_TITLES.recalled : SECTION_TITLES.finished;
+}
+
+/** One outlined group for each lineage. Only the first group under a title shows it. */
+function buildSections(
+  batches: readonly Batch[],
+  statusByBatchId: StatusByBatchId,
+): ListSection<RecallEntry>[] {
+  const lineages = groupByLineage(batches);
+  return Object.values(SECTION_TITLES).flatMap((title) =>
+    lineages
+      .filter((lineage) => getSectionTitle(lineage, statusByBatchId) === title)
+      .map((lineage, lineageIndex) => ({
+        key: lineage[0].id,
+        title: lineageIndex === 0 ? title : undefined,
+        items: lineage.map((batch, index) => ({ batch, isSuccessor: index > 0 })),
+      })),
+  );
 }
 
 function getEntryKey({ batch }: RecallEntry): string {
@@ -24,7 +49,7 @@ function getEntryKey({ batch }: RecallEntry): string {
 
 interface RecallResultsProps {
   batches: readonly Batch[];
-  statusByBatchId: ReadonlyMap<string, DiscardStatus>;
+  statusByBatchId: StatusByBatchId;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -32,18 +57,10 @@ interface RecallResultsProps {
 }
 
 export function RecallResults({ batches, statusByBatchId, ...listProps }: RecallResultsProps) {
-  const sections = useMemo(() => {
-    const lineages = groupByLineage(batches);
-    const hasStock = (lineage: BatchLineage) =>
-      lineage.some((batch) => isOutstanding(batch, statusByBatchId.get(batch.id)));
-    return [
-      ...buildSections('Still in the kitchen', lineages.filter(hasStock)),
-      ...buildSections(
-        'Used or discarded',
-        lineages.filter((lineage) => !hasStock(lineage)),
-      ),
-    ];
-  }, [batches, statusByBatchId]);
+  const sections = useMemo(
+    () => buildSections(batches, statusByBatchId),
+    [batches, statusByBatchId],
+  );
 
   const renderEntry = useCallback(
     (entry: RecallEntry) => (

@@ -36,7 +36,7 @@ export function RecallResultsScreen({ search }: { search: RecallSearch }) {
   async function handleConfirm() {
     if (!(await discardBatches(outstanding))) return;
     setIsConfirming(false);
-    showToast({ message: `${batchCountText} marked as recalled. Now take the food out of use.` });
+    showToast({ message: `${batchCountText} marked as recalled` });
   }
 
   const discardButton = (

@@ -37,7 +37,7 @@ export function RecallSearchScreen() {
   });
   const field = useWatch({ control, name: 'field' });
   const submitSearch = handleSubmit(openResults);
-  const scope = sites.length > 1 ? ` at all ${sites.length} of your sites` : '';
+  const scope = sites.length > 1 ? ' at all your sites' : '';
 
   return (
     <ScreenLayout

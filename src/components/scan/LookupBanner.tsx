@@ -16,7 +16,7 @@ export function LookupBanner({ lookup, onRetry }: LookupBannerProps) {
     return (
       <AlertBanner
         title="Label not recognised"
-        message="No batch at your sites has this code. If it was just printed, that phone may still be offline."
+        message="It isn’t from your sites, or the phone that printed it hasn’t synced yet."
         action={action}
       />
     );

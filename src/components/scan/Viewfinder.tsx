@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useAppRuntime';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { AppText, IconButton } from '../ui';
 
-const CORNER_SIZE = 44;
+const CORNER_SIZE = '22%';
 const CORNER_WIDTH = 4;
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
@@ -23,6 +23,7 @@ export function Viewfinder({ isChecking, onScan, children }: ViewfinderProps) {
   return (
     <View style={styles.viewfinder}>
       <QrScanner isTorchOn={isTorchOn} onScan={onScan} style={StyleSheet.absoluteFill} />
+      <View style={styles.notice}>{children}</View>
       <View style={styles.targetArea}>
         <View style={styles.target}>
           {CORNERS.map((corner) => (
@@ -44,7 +45,6 @@ export function Viewfinder({ isChecking, onScan, children }: ViewfinderProps) {
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-      <View style={styles.overlay}>{children}</View>
     </View>
   );
 }
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.primary,
   },
-  targetArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  targetArea: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   target: { height: '70%', maxHeight: 220, aspectRatio: 1 },
   corner: {
     position: 'absolute',
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   hintText: { flexShrink: 1 },
-  overlay: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  notice: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
 });
