@@ -1,7 +1,10 @@
 import {
+  deriveId,
   getSiteSettings,
-  getWeekdayIndex,
+  listOccurrences,
   MINUTE_MS,
+  requireRow,
+  type CheckOccurrence,
   type CheckType,
   type ScheduleFields,
 } from '@lidmark/domain';
@@ -13,17 +16,13 @@ interface DemoSchedule {
   temperatures?: { usualC: number; failingC: number; failNote: string };
 }
 
-interface DemoCheck {
+interface DemoCheck extends CheckOccurrence {
   schedule: DemoSchedule;
-  scheduleId: string;
-  scheduledAt: number;
-  /** When the next check of the same schedule opens. */
-  closesAt: number;
 }
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
-const OPENS_BEFORE_MS = 60 * MINUTE_MS;
-const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
+/** The reading that the sample photo shows. */
+const PHOTOGRAPHED_VALUE_C = 3.4;
 
 export const DEMO_SCHEDULES: DemoSchedule[] = [
   {
@@ -87,16 +86,15 @@ function listChecks(
   schedulesById: Map<string, DemoSchedule>,
   daysAgo: number,
 ): DemoCheck[] {
-  const weekdayIndex = getWeekdayIndex(kitchen.getDate(daysAgo));
-  return [...schedulesById].flatMap(([scheduleId, schedule]) => {
-    const { timesOfDay, weekdays = EVERY_WEEKDAY } = schedule.fields;
-    if (!weekdays.includes(weekdayIndex)) return [];
-    const times = timesOfDay.map((timeOfDay) => kitchen.getInstant(daysAgo, timeOfDay));
-    return times.map((scheduledAt, index) => {
-      const closesAt = (times[index + 1] ?? Infinity) - OPENS_BEFORE_MS;
-      return { schedule, scheduleId, scheduledAt, closesAt };
-    });
-  });
+  const { workingDayEnd } = getSiteSettings(kitchen.rows, kitchen.site.id);
+  const rules = { zone: kitchen.site, workingDayEnd };
+  return [...schedulesById].flatMap(([scheduleId, schedule]) =>
+    listOccurrences(
+      requireRow(kitchen, 'schedules', scheduleId),
+      kitchen.getDate(daysAgo),
+      rules,
+    ).map((occurrence) => ({ ...occurrence, schedule })),
+  );
 }
 
 function logCheck(kitchen: DemoKitchen, check: DemoCheck, at: number, isFail: boolean): void {
@@ -105,16 +103,18 @@ function logCheck(kitchen: DemoKitchen, check: DemoCheck, at: number, isFail: bo
   const failure = isFail ? temperatures : undefined;
   const usualValue =
     temperatures && (temperatures.usualC * 10 + kitchen.random.drawInteger(-12, 12)) / 10;
+  const hasPhoto =
+    !failure && fields.target === 'Fridge 2' && scheduledAt === kitchen.getInstant(1, '08:00');
   kitchen.applyIntent(kitchen.drawCook(), at, {
     type: 'record.create',
     payload: {
       recordId: kitchen.random.drawId(),
       type,
       target: fields.target,
-      value: failure?.failingC ?? usualValue ?? null,
+      value: hasPhoto ? PHOTOGRAPHED_VALUE_C : (failure?.failingC ?? usualValue ?? null),
       result: failure ? 'fail' : 'pass',
       note: failure?.failNote ?? '',
-      photoId: null,
+      photoId: hasPhoto ? deriveId(scheduleId, 'photo') : null,
       scheduleId,
       scheduledAt,
       batchId: null,
@@ -134,9 +134,7 @@ function logPastCheck(kitchen: DemoKitchen, check: DemoCheck): void {
 /** Logs every check whose time has come, except the first one that is then overdue. */
 function logCurrentChecks(kitchen: DemoKitchen, checks: DemoCheck[]): void {
   const { now, random } = kitchen;
-  const overdueCheck = checks.find(
-    ({ scheduledAt, closesAt }) => now > scheduledAt + OVERDUE_AFTER_MS && now < closesAt,
-  );
+  const overdueCheck = checks.find(({ overdueAt, closesAt }) => now > overdueAt && now < closesAt);
   for (const check of checks) {
     const at = check.scheduledAt + random.drawInteger(-15, 15) * MINUTE_MS;
     if (check !== overdueCheck && at <= now) logCheck(kitchen, check, at, false);

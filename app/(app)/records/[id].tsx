@@ -21,7 +21,7 @@ export default function RecordScreen() {
         query.isInReplica && (
           <Button
             label="Correct this record"
-            icon="pencil-outline"
+            icon="create-outline"
             variant="secondary"
             onPress={() => setIsCorrecting(true)}
           />

@@ -35,8 +35,24 @@ export default function RecordsScreen() {
 
   function handleRecordSaved(savedType: RecordType) {
     setIsAddingRecord(false);
-    setPastDate(null);
     selectTab(savedType);
+  }
+
+  // A record is always dated now, so an earlier day offers no way to add one.
+  function renderFooter() {
+    if (pastDate !== null) {
+      return <Button label="Back to today" variant="secondary" onPress={() => setPastDate(null)} />;
+    }
+    if (type === 'cooling') {
+      return (
+        <Button
+          label="Start cooling"
+          icon="snow-outline"
+          onPress={() => router.push('/cooling/start')}
+        />
+      );
+    }
+    return <Button label="New record" icon="add" onPress={() => setIsAddingRecord(true)} />;
   }
 
   return (
@@ -59,17 +75,7 @@ export default function RecordsScreen() {
           )}
         </>
       }
-      footer={
-        type === 'cooling' ? (
-          <Button
-            label="Start cooling"
-            icon="snow-outline"
-            onPress={() => router.push('/cooling/start')}
-          />
-        ) : (
-          <Button label="New record" icon="add" onPress={() => setIsAddingRecord(true)} />
-        )
-      }
+      footer={renderFooter()}
     >
       <SegmentTabs options={TABS} value={type} onChange={selectTab} />
       <DaySelector

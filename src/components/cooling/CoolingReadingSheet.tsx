@@ -99,6 +99,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
       onClose={onClose}
       isDirty={text !== '' || note !== ''}
       title={log.name}
+      subtitle={isFinal ? 'This reading ends the log' : undefined}
       footer={
         <Button label={needsNote ? 'Next: add a note' : 'Save reading'} onPress={handleSave} />
       }

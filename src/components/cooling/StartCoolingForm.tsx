@@ -75,7 +75,7 @@ export function StartCoolingForm({ batch }: { batch: Batch | undefined }) {
       }
     >
       {!batch && (
-        <FormTextField control={control} name="name" label="Food" placeholder="Cooked rice" />
+        <FormTextField control={control} name="name" label="Food" placeholder="e.g. Cooked rice" />
       )}
       <View style={styles.reading}>
         <TemperatureReadout

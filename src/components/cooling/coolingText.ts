@@ -38,7 +38,8 @@ export function describeCountdown(progress: CoolingProgress, now: number): strin
   const { log, deadline } = progress;
   if (isCoolingOverdue(progress, now)) return `${formatDuration(now - deadline)} overdue`;
   // `now` is the last minute tick, which can be earlier than the start.
-  const minuteCount = Math.floor((deadline - Math.max(now, log.startedAt)) / MINUTE_MS);
+  const currentMinute = Math.floor(Math.max(now, log.startedAt) / MINUTE_MS);
+  const minuteCount = Math.floor(deadline / MINUTE_MS) - currentMinute;
   if (minuteCount < 60) return `${minuteCount} min left`;
   const hours = `${Math.floor(minuteCount / 60)} h`;
   return minuteCount % 60 === 0 ? `${hours} left` : `${hours} ${minuteCount % 60} min left`;

@@ -24,9 +24,9 @@ import { RecordRow } from './RecordRow';
 type Entry = Check | ResolvedRecord | CoolingProgress;
 
 const EMPTY_MESSAGES: Record<RecordType, string> = {
-  temperature: 'Fridge, freezer and hot holding readings show here.',
+  temperature: 'Readings from your fridges, freezers and hot holding show here.',
   cleaning: 'Cleaning jobs show here once they are scheduled or logged.',
-  delivery: 'Log a delivery here, or while you receive stock.',
+  delivery: 'Log a delivery check here, or as part of receiving stock.',
   cooling: 'Start a log when hot food begins to cool, and Lidmark counts down for you.',
 };
 

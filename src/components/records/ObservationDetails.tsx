@@ -61,7 +61,7 @@ export function ObservationDetails(props: ObservationDetailsProps) {
           control={control}
           name="correctionReason"
           label="Reason for the correction"
-          placeholder="Typing mistake"
+          placeholder="e.g. Typing mistake"
         />
       )}
       {(computedResult ?? chosenResult) === 'fail' ? (

@@ -49,7 +49,7 @@ export function TemperatureReadout({ text, verdict, onEdit }: TemperatureReadout
           style={styles.editable}
         >
           {reading}
-          <Icon name="pencil-outline" color="textSecondary" />
+          <Icon name="create-outline" color="textSecondary" />
         </AppPressable>
       ) : (
         reading

@@ -61,7 +61,7 @@ export function SiteRulesGroup() {
         isOpen={isChoosingRule}
         onClose={() => setIsChoosingRule(false)}
         title="Cooling rule"
-        subtitle="Food that is already cooling keeps its rule."
+        subtitle="For logs started from now on"
       >
         <OptionTiles
           accessibilityLabel="Cooling rule"

@@ -1,0 +1,46 @@
+import {
+  generateId,
+  HOUR_MS,
+  judgeNextReading,
+  listCoolingProgress,
+  MINUTE_MS,
+  type CoolingRule,
+} from '@lidmark/domain';
+import { TEST_NOW, TestKitchen } from '../../support/domain';
+
+function startLog(knownRule: CoolingRule) {
+  const kitchen = new TestKitchen();
+  const logId = generateId();
+  const payload = { logId, batchId: null, name: 'Cooked rice', valueC: 75, knownRule };
+  kitchen.applyIntent({ type: 'cooling.start', payload });
+  return { kitchen, logId };
+}
+
+test("a log keeps the rule that its author saw, although the site's differs", () => {
+  const { kitchen, logId } = startLog('twoStage');
+
+  expect(kitchen.getRow('coolingLogs', logId).rule).toBe('twoStage');
+});
+
+test('the countdown moves to the second stage once the first is met', () => {
+  const { kitchen, logId } = startLog('twoStage');
+  kitchen.now += HOUR_MS;
+
+  const payload = { logId, valueC: 20, note: '', isFinal: false };
+  kitchen.applyIntent({ type: 'cooling.addReading', payload });
+
+  expect(listCoolingProgress(kitchen.rows.coolingLogs.values())).toMatchObject([
+    { target: { maxC: 5 }, deadline: TEST_NOW + 6 * HOUR_MS },
+  ]);
+});
+
+test.each([
+  [8, 90, 'pass'],
+  [8.1, 90, null],
+  [4, 91, 'fail'],
+])('a next reading of %d °C after %d minutes is judged %s', (valueC, minuteCount, expected) => {
+  const { kitchen, logId } = startLog('singleStage');
+  const log = kitchen.getRow('coolingLogs', logId);
+
+  expect(judgeNextReading(log, valueC, TEST_NOW + minuteCount * MINUTE_MS)).toBe(expected);
+});
