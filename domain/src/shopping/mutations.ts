@@ -8,16 +8,7 @@ import {
 } from '../mutations/defineMutation';
 import type { RowReference } from '../sync/tables';
 import { replaceLine, requireLine } from './lines';
-import { shoppingLineSchema, type ShoppingLine, type ShoppingList } from './schema';
-
-const newLineSchema = shoppingLineSchema.pick({
-  id: true,
-  itemId: true,
-  name: true,
-  category: true,
-  qty: true,
-  unit: true,
-});
+import { lineFieldsSchema, newLineSchema, type ShoppingLine, type ShoppingList } from './schema';
 
 const UNTICKED_LINE_FIELDS = {
   checked: false,
@@ -136,9 +127,7 @@ export const shoppingMutations = {
     payload: z.object({
       listId: idSchema,
       lineId: idSchema,
-      changes: shoppingLineSchema
-        .pick({ name: true, qty: true, unit: true, purchasedQty: true, price: true })
-        .partial(),
+      changes: lineFieldsSchema.partial(),
     }),
     listWrittenRows: listShoppingListRow,
     apply(context, { listId, lineId, changes }) {

@@ -38,6 +38,26 @@ export const shoppingLineSchema = z.object({
 });
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;
 
+export const newLineSchema = shoppingLineSchema.pick({
+  id: true,
+  itemId: true,
+  name: true,
+  category: true,
+  qty: true,
+  unit: true,
+});
+export type NewShoppingLine = z.infer<typeof newLineSchema>;
+
+/** The fields that the line form edits. */
+export const lineFieldsSchema = shoppingLineSchema.pick({
+  name: true,
+  qty: true,
+  unit: true,
+  purchasedQty: true,
+  price: true,
+});
+export type LineFields = z.infer<typeof lineFieldsSchema>;
+
 export const shoppingListSchema = z.object({
   id: idSchema,
   siteId: idSchema,

@@ -1,0 +1,5 @@
+import { ShoppingScreen } from '../../../src/components/shopping/ShoppingScreen';
+
+export default function PurchaseHistoryRoute() {
+  return <ShoppingScreen initialTab="history" />;
+}
