@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './allergenMatrix';
 export * from './api';
 export * from './batches';
 export * from './catalog';

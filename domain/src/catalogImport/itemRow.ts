@@ -1,0 +1,134 @@
+import { itemFieldsSchema, type ItemFields } from '../catalog/schema';
+import type { StorageType } from '../common';
+import { parseAllergenCell } from './allergenCell';
+import {
+  isEmptyValue,
+  parseDurationCell,
+  parseThresholdCell,
+  UNIT_BY_WORD,
+  type DurationUnit,
+  type NumberFormat,
+} from './amountCells';
+import {
+  CellError,
+  createVocabulary,
+  normalizeText,
+  quoteText,
+  toWordKey,
+  unescapeFormula,
+} from './cellText';
+import { COLUMN_TITLES, type Column, type HeaderCell } from './header';
+import type { CsvItem } from './schema';
+
+const STORAGE_BY_WORD = createVocabulary<StorageType>({
+  ambient:
+    'ambient, dry, dry store, dry stores, dry storage, dry goods, pantry, larder, cupboard, ' +
+    'shelf, room temperature, room temp',
+  chilled:
+    'chilled, chill, chiller, fridge, refrigerated, refrigerate, refrigerator, cold, ' +
+    'cold room, cooler, walk-in fridge, keep chilled',
+  frozen: 'frozen, freezer, freeze, deep freeze, walk-in freezer, keep frozen',
+});
+
+// U+FFFD marks bytes that did not decode, and a control character marks a wrong encoding.
+const UNREADABLE_CHARACTER = /[\uFFFD\p{Cc}]/u;
+const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+
+interface Cell {
+  /** Normalized by `normalizeText`. */
+  text: string;
+  rawText: string;
+  format: NumberFormat;
+  durationUnit: DurationUnit | undefined;
+  /** Absent when the row's unit cell is invalid. */
+  itemUnit: ItemFields['unit'] | undefined;
+}
+
+function requireText(text: string): string {
+  if (text === '') throw new CellError('The cell is empty. Fill it in.');
+  return text;
+}
+
+function lookUpWord<Value>(text: string, vocabulary: ReadonlyMap<string, Value>, choices: string) {
+  const value = vocabulary.get(toWordKey(requireText(text)));
+  if (value === undefined) throw new CellError(`${quoteText(text)} isn’t known. Use ${choices}.`);
+  return value;
+}
+
+function parseOptionalDuration({ text, durationUnit, format }: Cell): number | null {
+  return isEmptyValue(text) ? null : parseDurationCell(text, durationUnit, format);
+}
+
+const CELL_PARSERS: { [Key in Column]: (cell: Cell) => ItemFields[Key] } = {
+  name: ({ text }) => unescapeFormula(requireText(text)),
+  category: ({ text }) => unescapeFormula(text),
+  shelfLifeMinutes: ({ text, durationUnit, format }) =>
+    parseDurationCell(requireText(text), durationUnit, format),
+  allergens: ({ rawText }) => parseAllergenCell(rawText),
+  storage: ({ text }) => lookUpWord(text, STORAGE_BY_WORD, 'ambient, chilled or frozen'),
+  unit: ({ text }) => lookUpWord(text, UNIT_BY_WORD, 'g, kg, ml, L, portion or each'),
+  lowStockThreshold: ({ text, itemUnit, format }) =>
+    isEmptyValue(text) || !itemUnit ? null : parseThresholdCell(text, itemUnit, format),
+  openedShelfLifeMinutes: parseOptionalDuration,
+  frozenShelfLifeMinutes: parseOptionalDuration,
+  thawedShelfLifeMinutes: parseOptionalDuration,
+};
+
+function parseCell(column: Column, cell: Cell): ItemFields[Column] {
+  if (UNREADABLE_CHARACTER.test(cell.text)) {
+    throw new CellError('A character can’t be read. Retype it, and save the file as “CSV UTF-8”.');
+  }
+  if (SPREADSHEET_ERROR.test(cell.text)) {
+    throw new CellError(`The spreadsheet shows the error ${cell.text} here. Type the value.`);
+  }
+  const result = itemFieldsSchema.shape[column].safeParse(CELL_PARSERS[column](cell));
+  if (!result.success) throw new CellError(`${result.error.issues[0]?.message}.`);
+  return result.data;
+}
+
+/** A value without a heading may be an allergen that an unquoted comma pushed out of its cell. */
+function findStrayValue(cells: readonly string[], header: readonly HeaderCell[]) {
+  const firstHeadingIndex = header.findIndex(({ text }) => text !== '');
+  return cells.find(
+    (cell, index) => index > firstHeadingIndex && !header[index]?.text && cell.trim() !== '',
+  );
+}
+
+export function readCellText(
+  cells: readonly string[],
+  header: readonly HeaderCell[],
+  column: Column,
+): string {
+  return normalizeText(cells[header.findIndex((cell) => cell.column === column)] ?? '');
+}
+
+/** Returns the row's item, or a message with one line for each of its faults. */
+export function parseItemRow(
+  cells: readonly string[],
+  header: readonly HeaderCell[],
+  format: NumberFormat,
+): { item: CsvItem } | { message: string } {
+  const strayValue = findStrayValue(cells, header);
+  if (strayValue !== undefined) {
+    return {
+      message: `${quoteText(strayValue)} has no column heading. Move it into its column, and put quotes around text with commas.`,
+    };
+  }
+
+  const itemUnit = UNIT_BY_WORD.get(toWordKey(readCellText(cells, header, 'unit')));
+  const fields: Partial<Record<Column, unknown>> = {};
+  const messages: string[] = [];
+  header.forEach(({ column, durationUnit }, index) => {
+    if (!column) return;
+    const rawText = cells[index] ?? '';
+    const text = normalizeText(rawText);
+    try {
+      fields[column] = parseCell(column, { text, rawText, format, durationUnit, itemUnit });
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      messages.push(`${COLUMN_TITLES[column]}: ${error.message}`);
+    }
+  });
+  // The header has every required column, and each value has passed its field's schema.
+  return messages.length > 0 ? { message: messages.join('\n') } : { item: fields as CsvItem };
+}

@@ -1,0 +1,131 @@
+import Papa from 'papaparse';
+import { LIMITS } from '../common';
+import { normalizeText, truncateText, unescapeFormula } from './cellText';
+import { countKnownColumns, describeHeaderError, parseHeaderCell, type HeaderCell } from './header';
+import { parseItemRow, readCellText } from './itemRow';
+import type { CsvItem, RefusedRow } from './schema';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 50;
+const MAX_COLUMN_COUNT = 200;
+const MIN_KNOWN_COLUMN_COUNT = 2;
+/** Excel hides this line, so it does not count as a row. */
+const DELIMITER_HINT = /^\uFEFF?"?sep=."?\n/i;
+
+const NO_HEADER_MESSAGE =
+  'No row of column headings was found. Save the sheet as CSV, with the headings Name, Shelf life, Allergens, Storage and Unit.';
+
+export interface CatalogFile {
+  /** Set when no row can be read. `rowNumber` is where the fault is, or 1. */
+  fileError: RefusedRow | null;
+  ignoredColumns: string[];
+  rows: { rowNumber: number; item: CsvItem }[];
+  refusedRows: RefusedRow[];
+}
+
+interface HeaderLocation {
+  delimiter: string;
+  rowIndex: number;
+  header: HeaderCell[];
+}
+
+/** Two names with the same key are the same item. Accents count: pâte is not pâté. */
+export function toItemKey(name: string): string {
+  return normalizeText(name).toLowerCase().replace(/[‘’]/g, "'");
+}
+
+/** A title misleads papaparse's own guess, so the delimiter is the one that reveals the header. */
+function findHeader(text: string): HeaderLocation | undefined {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_SEARCH_ROW_COUNT,
+    }).data.map((cells, rowIndex) => {
+      const header = cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
+      return { delimiter, rowIndex, header, columnCount: countKnownColumns(header) };
+    }),
+  );
+  return candidates
+    .filter(({ columnCount }) => columnCount >= MIN_KNOWN_COLUMN_COUNT)
+    .sort((left, right) => right.columnCount - left.columnCount)[0];
+}
+
+function refuseFile(rowNumber: number, message: string): CatalogFile {
+  const fileError = { rowNumber, name: '', message };
+  return { fileError, ignoredColumns: [], rows: [], refusedRows: [] };
+}
+
+/** Rows can be empty, or repeat the header at the top of each printed page. */
+function isItemRow(cells: readonly string[], header: readonly HeaderCell[]): boolean {
+  const texts = cells.map(normalizeText);
+  return texts.some(Boolean) && !header.every(({ text }, index) => text === (texts[index] ?? ''));
+}
+
+function parseRows(
+  rows: readonly { rowNumber: number; cells: string[] }[],
+  { delimiter, header }: HeaderLocation,
+): CatalogFile {
+  const namedRows = rows.map((row) => {
+    const name = unescapeFormula(readCellText(row.cells, header, 'name'));
+    return { ...row, name, key: toItemKey(name) };
+  });
+  const rowNumbersByKey = new Map<string, number[]>();
+  for (const { key, rowNumber } of namedRows) {
+    const rowNumbers = rowNumbersByKey.get(key) ?? [];
+    rowNumbers.push(rowNumber);
+    if (key !== '') rowNumbersByKey.set(key, rowNumbers);
+  }
+
+  const ignoredColumns = header
+    .filter(({ column, text }) => !column && text !== '')
+    .map(({ text }) => truncateText(text, LIMITS.nameLength));
+  const file: CatalogFile = { fileError: null, ignoredColumns, rows: [], refusedRows: [] };
+  for (const { rowNumber, cells, name, key } of namedRows) {
+    const otherRowNumber = rowNumbersByKey.get(key)?.find((number) => number !== rowNumber);
+    const result =
+      otherRowNumber === undefined
+        ? parseItemRow(cells, header, { isPointDecimal: delimiter === ',' })
+        : { message: `Row ${otherRowNumber} has the same name. Delete or rename one of them.` };
+    if ('item' in result) file.rows.push({ rowNumber, item: result.item });
+    else
+      file.refusedRows.push({ rowNumber, name: truncateText(name, LIMITS.nameLength), ...result });
+  }
+  return file;
+}
+
+/** As `parseCatalogCsv`, with the row number of each item and the columns that were left out. */
+export function parseCatalogFile(fileText: string): CatalogFile {
+  const text = fileText.replace(/\r\n?/g, '\n').replace(DELIMITER_HINT, '');
+  if (text.trim() === '') return refuseFile(1, 'The file is empty.');
+  const location = findHeader(text);
+  if (!location) return refuseFile(1, NO_HEADER_MESSAGE);
+  const { delimiter, rowIndex, header } = location;
+  const headerError = describeHeaderError(header);
+  if (headerError) return refuseFile(rowIndex + 1, headerError);
+
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // After an unbalanced quote, the following rows run into one cell and cannot be trusted.
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  if (quoteError) {
+    const rowNumber = (quoteError.row ?? 0) + 1;
+    return refuseFile(rowNumber, `Row ${rowNumber} has a stray quotation mark ("). Remove it.`);
+  }
+
+  const rows = data.flatMap((cells, index) =>
+    index > rowIndex && isItemRow(cells, header) ? { rowNumber: index + 1, cells } : [],
+  );
+  const firstExcessRow = rows[LIMITS.catalogCsvRows];
+  if (firstExcessRow) {
+    const limit = LIMITS.catalogCsvRows.toLocaleString('en');
+    const message = `The file has more than ${limit} items. Split it into smaller files.`;
+    return refuseFile(firstExcessRow.rowNumber, message);
+  }
+  return parseRows(rows, location);
+}
+
+/** Reads a catalog as people save it from a spreadsheet. A row gives an item or an error. */
+export function parseCatalogCsv(text: string): { items: CsvItem[]; errors: RefusedRow[] } {
+  const { fileError, rows, refusedRows } = parseCatalogFile(text);
+  return { items: rows.map(({ item }) => item), errors: fileError ? [fileError] : refusedRows };
+}
