@@ -1,6 +1,8 @@
 import { compareKeys, toSearchKey } from '@lidmark/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { CoolingAlarm } from '../../src/components/cooling/CoolingAlarm';
 import { NamePicker } from '../../src/components/sharedDevice/NamePicker';
 import { UnlockView } from '../../src/components/sharedDevice/UnlockView';
 import { useAppRuntime } from '../../src/hooks/useAppRuntime';
@@ -15,9 +17,19 @@ export default function SwitchUserScreen() {
     );
   const selectedUser = users.find(({ id }) => id === selectedUserId);
 
-  return selectedUser ? (
-    <UnlockView user={selectedUser} onBack={() => setSelectedUserId(null)} />
-  ) : (
-    <NamePicker users={users} onSelect={({ id }) => setSelectedUserId(id)} />
+  return (
+    <>
+      {/* The log that the alarm links to opens only after an unlock. */}
+      <View style={styles.alarm}>
+        <CoolingAlarm />
+      </View>
+      {selectedUser ? (
+        <UnlockView user={selectedUser} onBack={() => setSelectedUserId(null)} />
+      ) : (
+        <NamePicker users={users} onSelect={({ id }) => setSelectedUserId(id)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ alarm: { pointerEvents: 'none' } });

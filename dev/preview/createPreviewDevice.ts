@@ -1,6 +1,8 @@
 import { createHttpApi } from '../../src/services/api/httpApi';
 import { createDemoServer } from '../demo/createDemoServer';
 import { DEMO_LOGINS } from '../demo/logins';
+import { provisionSharedDevice } from '../demo/sharedDevice';
+import { provisionSyncProblems } from '../demo/syncProblems';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
@@ -46,6 +48,8 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
     persistStorage(services.secureStorage, `preview.secureStorage.${options.api}`);
   }
 
+  if (options.as === 'shared') await provisionSharedDevice(services);
+  if (options.as === 'conflicts' && server) await provisionSyncProblems(services, api);
   await provisionDevice(services, {
     credentials: Object.entries(DEMO_LOGINS).find(([role]) => role === options.as)?.[1],
     hasPrinter: options.printer !== 'none',

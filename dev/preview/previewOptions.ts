@@ -12,7 +12,8 @@ const OPTION_NAMES = [
 /**
  * The preview's query parameters:
  * - `api`: the address of a Lidmark server. Without one, the in-memory server is used.
- * - `as`: `admin`, `manager` or `staff` starts signed in with that test login.
+ * - `as`: `admin`, `manager` or `staff` starts signed in with that test login. `shared` signs in
+ *   all three with their PINs. `conflicts` gives the manager sync notices, on the in-memory server.
  * - `kitchen=empty`: the in-memory server holds a new organization instead of the demo kitchen.
  * - `now`: the start time of the clock, in epoch milliseconds.
  * - `panel=0`: the app fills the viewport.

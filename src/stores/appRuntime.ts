@@ -7,7 +7,7 @@ import { createMutationDispatcher } from './mutationDispatcher';
 import { createPrintStore } from './printStore';
 import { loadQueueStore } from './queueStore';
 import { createReplicaStore } from './replicaStore';
-import { getActiveSite, loadSessionStore } from './sessionStore';
+import { getActiveSite, getSyncTarget, loadSessionStore } from './sessionStore';
 import { loadStoredValues } from './storedValueStore';
 import { createSyncStore } from './syncStore';
 
@@ -34,10 +34,11 @@ export async function loadAppRuntime(services: AppServices) {
     // A deletion that storage refuses is repeated at the next session change or start.
     return replica
       .getState()
-      .openSite(getActiveSite(state), new Set(siteIds))
+      .openSite(getSyncTarget(state, replica.getState().site?.id)?.site, new Set(siteIds))
       .catch(() => undefined);
   }
   let replicaOpening = openActiveSite();
+  const waitUntilReplicaOpen = () => replicaOpening;
   await replicaOpening;
 
   const sync = createSyncStore({
@@ -46,7 +47,7 @@ export async function loadAppRuntime(services: AppServices) {
     queue,
     replica,
     isClockWrong,
-    waitUntilReplicaOpen: () => replicaOpening,
+    waitUntilReplicaOpen,
   });
   const { scheduler } = sync.getState();
 
@@ -97,6 +98,7 @@ export async function loadAppRuntime(services: AppServices) {
     printerConfig,
     isClockWrong,
     dispatcher,
+    waitUntilReplicaOpen,
     syncNow: () => scheduler.syncNow(),
     start: startRuntime,
   };

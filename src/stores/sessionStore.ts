@@ -42,11 +42,35 @@ export function getActiveAccount(state: SessionState): Account | undefined {
   return state.accounts.find((account) => account.user.id === state.activeUserId);
 }
 
+function getSelectedSite({ siteIdByUserId }: StoredSession, account: Account): Site | undefined {
+  return account.sites.find(({ id }) => id === siteIdByUserId[account.user.id]) ?? account.sites[0];
+}
+
 export function getActiveSite(state: SessionState): Site | undefined {
   const account = getActiveAccount(state);
   if (!account || account.user.mustChangePassword) return undefined;
-  const siteId = state.siteIdByUserId[account.user.id];
-  return account.sites.find((site) => site.id === siteId) ?? account.sites[0];
+  return getSelectedSite(state, account);
+}
+
+/**
+ * Whose site the device keeps open and pulls. A locked device stays on the site that it showed, so
+ * that its alarms still sound and the next person finds it up to date.
+ */
+export function getSyncTarget(
+  state: SessionState,
+  openSiteId: string | undefined,
+): { account: Account; site: Site } | undefined {
+  const activeAccount = getActiveAccount(state);
+  if (activeAccount) {
+    const site = getActiveSite(state);
+    return site && { account: activeAccount, site };
+  }
+  const targets = state.accounts.flatMap((account) => {
+    const site =
+      account.sites.find(({ id }) => id === openSiteId) ?? getSelectedSite(state, account);
+    return site && !account.user.mustChangePassword ? { account, site } : [];
+  });
+  return targets.find(({ site }) => site.id === openSiteId) ?? targets[0];
 }
 
 export function isSharedDevice({ accounts }: Pick<SessionState, 'accounts'>): boolean {
@@ -158,16 +182,22 @@ export async function loadSessionStore(services: AppServices): Promise<SessionSt
         await updateSession({ siteIdByUserId: { ...siteIdByUserId, [activeUserId]: siteId } });
       },
 
-      updateAccount: (account) =>
-        updateSession({
-          accounts: get().accounts.map((current) =>
-            current.user.id === account.user.id ? account : current,
-          ),
-        }),
+      async updateAccount(account) {
+        const { accounts, siteIdByUserId } = get();
+        const userId = account.user.id;
+        const previousAccount = accounts.find(({ user }) => user.id === userId);
+        if (!previousAccount) return;
+        // The current site is stored, so that a new site that sorts first does not replace it.
+        const site = getSelectedSite(get(), previousAccount);
+        await updateSession({
+          accounts: accounts.map((current) => (current === previousAccount ? account : current)),
+          siteIdByUserId: site ? { ...siteIdByUserId, [userId]: site.id } : siteIdByUserId,
+        });
+      },
 
       async refreshAccount(userId) {
         const account = await authorizedApi.callRoute(userId, 'getAccount', {});
-        // A locked device polls its accounts, and an unchanged one needs no write or render.
+        // A device without a site polls its accounts, and an unchanged one needs no write or render.
         const cachedAccount = get().accounts.find(({ user }) => user.id === userId);
         if (JSON.stringify(account) !== JSON.stringify(cachedAccount)) {
           await get().updateAccount(account);

@@ -1,4 +1,5 @@
 import { DEMO_LOGINS } from '../../demo/logins';
+import { DEMO_PINS } from '../../demo/sharedDevice';
 
 export function TestLogins({ onSignIn }: { onSignIn(role: string): void }) {
   return (
@@ -17,6 +18,18 @@ export function TestLogins({ onSignIn }: { onSignIn(role: string): void }) {
           </button>
         </div>
       ))}
+      <div className="row">
+        <div>
+          Shared device, all three
+          <p>
+            PINs: Alex <code>{DEMO_PINS.admin}</code>, Mia <code>{DEMO_PINS.manager}</code>, Tom{' '}
+            <code>{DEMO_PINS.staff}</code>
+          </p>
+        </div>
+        <button aria-label="Sign in as a shared device" onClick={() => onSignIn('shared')}>
+          Sign in
+        </button>
+      </div>
     </section>
   );
 }

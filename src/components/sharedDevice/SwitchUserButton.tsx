@@ -1,10 +1,9 @@
-import { getInitials } from '@lidmark/domain';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useUser } from '../../hooks/useSession';
 import { isSharedDevice } from '../../stores/sessionStore';
 import { runAction } from '../../utils/runAction';
-import { Button } from '../ui';
+import { IconButton } from '../ui';
 
 /** Returns to the name picker. It renders nothing on a single-account phone. */
 export function SwitchUserButton() {
@@ -12,12 +11,10 @@ export function SwitchUserButton() {
   const { displayName } = useUser();
   if (!useStore(session, isSharedDevice)) return null;
   return (
-    <Button
-      label={getInitials(displayName)}
+    <IconButton
       accessibilityLabel={`Switch user from ${displayName}`}
-      icon="swap-horizontal"
-      variant="secondary"
-      isCompact
+      icon="people-outline"
+      variant="outlined"
       onPress={() => runAction(() => session.getState().lockDevice())}
     />
   );

@@ -6,7 +6,7 @@ import { isRetryable, type QueueEntry } from '../../services/sync/queueEntry';
 import { describeErrorCode } from '../../utils/describeError';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { runAction } from '../../utils/runAction';
-import { Button, ListItem } from '../ui';
+import { ListItem } from '../ui';
 import { describeMutation } from './mutationText';
 import { ProblemRow } from './ProblemRow';
 
@@ -42,29 +42,15 @@ export function RejectedEntryRow({ entry }: EntryRowProps) {
   const text = useEntryText(entry);
   if (entry.state.status !== 'rejected') return null;
   const mutationIds = [entry.mutation.id];
+  const retryAction = { label: 'Retry', onPress: () => runAction(() => retryEntries(mutationIds)) };
 
   return (
     <ProblemRow
       {...text}
       tone="danger"
       message={describeErrorCode(entry.state.code)}
-      actions={
-        <>
-          <Button
-            label="Dismiss"
-            variant="text"
-            onPress={() => runAction(() => dismissEntries(mutationIds))}
-          />
-          {isRetryable(entry) && (
-            <Button
-              label="Retry"
-              variant="secondary"
-              isCompact
-              onPress={() => runAction(() => retryEntries(mutationIds))}
-            />
-          )}
-        </>
-      }
+      actions={isRetryable(entry) ? [retryAction] : []}
+      onDismiss={() => runAction(() => dismissEntries(mutationIds))}
     />
   );
 }
@@ -86,11 +72,7 @@ export function HeldEntryRow({ entry, canAuthorSend, onRemove }: HeldEntryRowPro
           ? 'Waiting for a colleague’s earlier change. They need to sign in here, or a manager can remove it.'
           : `Waiting for ${authorName} to sign in here. If they can’t, remove it and enter it again yourself.`
       }
-      actions={
-        !canAuthorSend && (
-          <Button label="Remove" variant="secondary" isCompact onPress={() => onRemove(entry)} />
-        )
-      }
+      actions={canAuthorSend ? [] : [{ label: 'Remove', onPress: () => onRemove(entry) }]}
     />
   );
 }

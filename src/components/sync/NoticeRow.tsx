@@ -7,7 +7,6 @@ import { useRow } from '../../hooks/useRows';
 import { usePersonNames, useSite, useUser } from '../../hooks/useSession';
 import { showToast } from '../../utils/showToast';
 import { openBatch } from '../batch/BatchRow';
-import { Button } from '../ui';
 import { describeNotice } from './noticeText';
 import { ProblemRow } from './ProblemRow';
 
@@ -39,9 +38,10 @@ export function NoticeRow({ notice }: { notice: Notice }) {
     await dismissNotice(notice);
   }
 
+  const openAction = { label: 'Open batch', onPress: () => openBatch(batch.id) };
   const remedy = isMissingFromSuccessor
-    ? { label: 'Apply to new batch', onPress: handleReapply }
-    : { label: 'Print correct label', onPress: handleReprint };
+    ? { label: 'Apply it there', onPress: handleReapply }
+    : { label: 'Print new label', onPress: handleReprint };
 
   return (
     <ProblemRow
@@ -49,18 +49,8 @@ export function NoticeRow({ notice }: { notice: Notice }) {
       tone="warning"
       title={title}
       message={message}
-      actions={
-        <>
-          <Button label="Dismiss" variant="text" onPress={() => dismissNotice(notice)} />
-          <Button
-            label={isMissingFromSuccessor ? 'Open new batch' : 'Open batch'}
-            variant="secondary"
-            isCompact
-            onPress={() => openBatch(batch.id)}
-          />
-          {isBatchOpen(batch) && <Button {...remedy} variant="secondary" isCompact />}
-        </>
-      }
+      actions={isBatchOpen(batch) ? [openAction, remedy] : [openAction]}
+      onDismiss={() => dismissNotice(notice)}
     />
   );
 }

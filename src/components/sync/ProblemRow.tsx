@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, toneColors, type Tone } from '../../theme';
-import { AppText, IconTile, type IconName } from '../ui';
+import { spacing, type Tone } from '../../theme';
+import { AppText, Button, IconButton, IconTile, type IconName } from '../ui';
 
 interface ProblemRowProps {
   icon: IconName;
@@ -10,34 +9,54 @@ interface ProblemRowProps {
   caption?: string;
   /** What went wrong. */
   message: string;
-  /** Compact buttons. */
-  actions?: ReactNode;
+  actions: readonly { label: string; onPress: () => unknown }[];
+  onDismiss?: () => unknown;
 }
 
 /** A row of the Sync screen that needs a decision. */
-export function ProblemRow({ icon, tone, title, caption, message, actions }: ProblemRowProps) {
+export function ProblemRow(props: ProblemRowProps) {
+  const { icon, tone, title, caption, message, actions, onDismiss } = props;
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <IconTile name={icon} tone={tone} />
         <View style={styles.text}>
-          <AppText variant="bodyLarge">{title}</AppText>
+          <AppText variant="subheading">{title}</AppText>
           {caption ? (
             <AppText variant="caption" color="textSecondary">
               {caption}
             </AppText>
           ) : null}
-          <AppText color={toneColors[tone].foreground}>{message}</AppText>
         </View>
+        {onDismiss && (
+          <View style={styles.dismissButton}>
+            <IconButton icon="close" accessibilityLabel="Dismiss" onPress={onDismiss} />
+          </View>
+        )}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      <AppText color={tone === 'danger' ? 'danger' : 'text'}>{message}</AppText>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              {...action}
+              variant="secondary"
+              isCompact
+              style={styles.action}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  dismissButton: { alignSelf: 'flex-start', marginRight: -spacing.md, marginLeft: -spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
+  action: { flexGrow: 1 },
 });

@@ -49,12 +49,13 @@ export function SyncBar() {
   useWarningOnIncrease(rejected.length + noticeCount);
   if (usePathname() === SYNC_PATH) return null;
 
-  const problems = [
+  // Only the most urgent one fits the bar; the Sync screen lists them all.
+  const problem = [
     rejected.length > 0 && `${formatCount(rejected.length, 'change')} not saved`,
     noticeCount > 0 && `${formatCount(noticeCount, 'notice')} for you`,
     held.length > 0 && `${formatCount(held.length, 'change')} on hold`,
     hasUnreadableEntries && 'Some changes can’t be read',
-  ].filter(Boolean);
+  ].find(Boolean);
 
   return (
     <>
@@ -66,15 +67,15 @@ export function SyncBar() {
           onPress={openSyncScreen}
         />
       )}
-      {problems.length > 0 && (
+      {problem && (
         <TopBar
-          message={problems.join(' · ')}
+          message={problem}
           icon="alert-circle-outline"
           tone={rejected.length > 0 ? 'danger' : 'warning'}
           onPress={openSyncScreen}
         />
       )}
-      {hasJustRecovered && problems.length === 0 && (
+      {hasJustRecovered && !problem && (
         <TopBar
           message={ALL_SAVED_MESSAGE}
           icon="cloud-done-outline"

@@ -1,5 +1,6 @@
 import type { Notice } from '@lidmark/domain';
 import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useNotices } from '../../hooks/useNotices';
 import { useQueueEntries } from '../../hooks/useQueueEntries';
@@ -23,6 +24,7 @@ function buildSection(title: string, items: readonly SyncItem[]): ListSection<Sy
 
 export function SyncList() {
   const { sync, syncNow } = useAppRuntime();
+  const hasFailure = useStore(sync, (state) => state.failure !== null);
   const notices = useNotices();
   const visibleQueue = useQueueEntries();
   const { sendable, held, rejected, senderIds } = visibleQueue;
@@ -74,7 +76,7 @@ export function SyncList() {
         }
         empty={
           <EmptyView
-            illustration="done"
+            illustration={hasFailure ? 'offline' : 'done'}
             title="Nothing waiting"
             message="Changes you make without a connection are listed here until they are sent."
           />

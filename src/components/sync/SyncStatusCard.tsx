@@ -1,4 +1,4 @@
-import { formatCount, getSiteTimeOfDay } from '@lidmark/domain';
+import { getSiteTimeOfDay } from '@lidmark/domain';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -21,10 +21,8 @@ function describeStatus(
     const title = describePendingCount(sendable.length);
     return { title, icon: 'cloud-upload-outline', tone: 'neutral' };
   }
-  const unresolvedCount = held.length + rejected.length;
-  if (unresolvedCount > 0) {
-    const title = `${formatCount(unresolvedCount, 'change')} to review`;
-    return { title, icon: 'alert-circle-outline', tone: 'warning' };
+  if (held.length > 0 || rejected.length > 0) {
+    return { title: 'Some changes need a look', icon: 'alert-circle-outline', tone: 'warning' };
   }
   return { title: ALL_SAVED_MESSAGE, icon: 'cloud-done-outline', tone: 'success' };
 }

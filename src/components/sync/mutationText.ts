@@ -142,7 +142,7 @@ const DESCRIBERS: { [Type in MutationType]: Describer<Type> } = {
   },
   'batch.count': ({ batchId, remaining }, context) => {
     const { name, code, amount } = describeBatch(context, batchId, remaining);
-    return buildText('calculator-outline', `Counted ${name}`, `${amount} left`, code);
+    return buildText('calculator-outline', `Counted ${name}`, `Count: ${amount}`, code);
   },
   'batch.reprint': ({ itemName, labelCode }) =>
     buildText('refresh-outline', `Gave ${itemName} a fresh expiry`, formatLabelCode(labelCode)),

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@lidmark/domain';
 import { NetworkError } from '../../services/api/Api';
-import { getActiveAccount, getActiveSite } from '../sessionStore';
+import { getSyncTarget } from '../sessionStore';
 import { pullReplica } from './pullReplica';
 import { QueuePusher } from './QueuePusher';
 import type { SyncContext } from './SyncContext';
@@ -21,10 +21,10 @@ export class SyncCycle {
       await this.pusher.pushQueue();
     } catch (error) {
       // A push that the server cannot process must not keep other people's changes away.
-      if (!(error instanceof NetworkError)) await this.pullActiveSite();
+      if (!(error instanceof NetworkError)) await this.pullOpenSite();
       throw error;
     }
-    const hasRequeuedEntries = await this.pullActiveSite();
+    const hasRequeuedEntries = await this.pullOpenSite();
     await this.refreshStaleAccounts();
     if (hasRequeuedEntries) await this.runCycle();
   }
@@ -33,15 +33,15 @@ export class SyncCycle {
     for (const { user } of this.context.session.getState().accounts) this.staleUserIds.add(user.id);
   }
 
-  private async pullActiveSite(): Promise<boolean> {
+  private async pullOpenSite(): Promise<boolean> {
     const { session, replica } = this.context;
-    const account = getActiveAccount(session.getState());
-    const site = getActiveSite(session.getState());
-    if (!account || !site) {
+    const target = getSyncTarget(session.getState(), replica.getState().site?.id);
+    if (!target) {
       // With no pull to report the account version, only the accounts themselves show a change.
       this.markAccountsStale();
       return false;
     }
+    const { account, site } = target;
     if (replica.getState().site?.id !== site.id) return false;
 
     try {

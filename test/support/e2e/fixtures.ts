@@ -9,8 +9,8 @@ export interface DeviceOptions {
 }
 
 interface OpenAppOptions {
-  /** Without one, the app starts at Sign In. */
-  role?: Role;
+  /** Without one, the app starts at Sign In. `PreviewOptions` describes the other two. */
+  role?: Role | 'shared' | 'conflicts';
   path?: string;
   /** A new organization instead of the demo kitchen. */
   isEmpty?: boolean;

@@ -1,0 +1,2 @@
+export * from './fakeKitchen';
+export * from './testDevice';
