@@ -1,10 +1,10 @@
 import { addCalendarDays } from '../common';
 import { listChecks, summarizeChecks, type Check } from '../records/checklist';
-import { resolveCorrections } from '../records/corrections';
+import { getOriginalRecordId, resolveCorrections } from '../records/corrections';
 import type { RecordType, SafetyRecord } from '../records/schema';
 import { getWorkingDate, getWorkingDayBounds } from '../records/workingDay';
 import type { DateRange } from './schema';
-import { toTimeSpan, type Pages, type ReportContext, type ReportSource } from './source';
+import { toTimeSpan, type Pages, type ReportContext } from './source';
 
 const DAYS_PER_CHECK_PAGE = 14;
 
@@ -20,15 +20,6 @@ export interface RecordEntry extends SafetyRecord {
   corrections: SafetyRecord[];
 }
 
-async function readAllCorrections(
-  source: ReportSource,
-  records: SafetyRecord[],
-): Promise<SafetyRecord[]> {
-  if (records.length === 0) return [];
-  const corrections = await source.readCorrections(records.map(({ id }) => id));
-  return [...corrections, ...(await readAllCorrections(source, corrections))];
-}
-
 /** Reads every record in the range, corrections included. */
 export async function* readRecordEntries({
   source,
@@ -36,9 +27,10 @@ export async function* readRecordEntries({
   site,
 }: ReportContext): Pages<RecordEntry> {
   for await (const records of source.readRecords(toTimeSpan(range, site))) {
-    const laterRecords = await readAllCorrections(source, records);
+    const allCorrections = await source.readCorrections(records.map(getOriginalRecordId));
+    const originals = records.filter(({ correctsId }) => correctsId === null);
     const correctionsById = new Map<string, SafetyRecord[]>();
-    for (const { original, corrections } of resolveCorrections([...records, ...laterRecords])) {
+    for (const { original, corrections } of resolveCorrections([...originals, ...allCorrections])) {
       [original, ...corrections].forEach(({ id }, index) =>
         correctionsById.set(id, corrections.slice(index)),
       );
@@ -61,9 +53,7 @@ export interface CheckDay {
   checks: Check[];
 }
 
-type CheckContext = Omit<ReportContext, 'getPersonName'>;
-
-async function readCheckPage(context: CheckContext, { from, to }: DateRange): Promise<CheckDay[]> {
+async function readCheckPage(context: ReportContext, { from, to }: DateRange): Promise<CheckDay[]> {
   const { source, schedules, settings, site, now } = context;
   const rules = { zone: site, workingDayEnd: settings.workingDayEnd };
   const records = await source.readScheduledRecords({
@@ -85,7 +75,7 @@ async function readCheckPage(context: CheckContext, { from, to }: DateRange): Pr
 }
 
 /** Reads the checks of each working day in the range that has begun. */
-export async function* readCheckDays(context: CheckContext): Pages<CheckDay> {
+export async function* readCheckDays(context: ReportContext): Pages<CheckDay> {
   const { range, site, settings, now } = context;
   const today = getWorkingDate(now, { zone: site, workingDayEnd: settings.workingDayEnd });
   const lastDate = range.to < today ? range.to : today;

@@ -140,7 +140,7 @@ function buildWasteChart(itemTotals: WasteTotal[]): ReportChart {
   });
   return {
     title: 'Waste by item and reason',
-    summary: topTotal ? `${topTotal.name} was wasted most often.` : 'No waste in this range.',
+    summary: topTotal ? `Wasted most often: ${topTotal.name}.` : 'No waste in this range.',
     layout: 'rows',
     series: [...WASTE_CAUSES],
     maxValue,

@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   formatTemperature,
   formatTemperatureLimits,
+  getOriginalRecordId,
   getSiteDate,
   HOUR_MS,
   MINUTE_MS,
@@ -54,7 +55,7 @@ async function listFailedRecords(database: Database, context: ReportContext) {
     .filter(({ latest }) => latest.result === 'fail')
     .map(({ original, latest }): CheckAlert => ({
       // A correction shares the key of the record that it corrects, so a fail is mailed once.
-      key: `failed/${original.correctsId ?? original.id}`,
+      key: `failed/${getOriginalRecordId(original)}`,
       kind: 'failed',
       target: original.target,
       at: original.at,

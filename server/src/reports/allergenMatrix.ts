@@ -3,6 +3,7 @@ import {
   ALLERGEN_NAMES,
   ALLERGENS,
   compareKeys,
+  formatAllergens,
   formatCount,
   formatSiteTime,
   toSearchKey,
@@ -20,7 +21,7 @@ import {
 } from '../pdf/PdfWriter';
 
 const ALLERGEN_COLUMN_WIDTH = 36;
-const HEADER_HEIGHT = 66;
+const HEADER_HEIGHT = 68;
 const PADDING = 6;
 const DOT_RADIUS = 6;
 
@@ -37,13 +38,15 @@ function getColumnLeft(writer: PdfWriter, allergenIndex: number): number {
 function drawHeader(writer: PdfWriter): void {
   const { document, contentWidth, y } = writer;
   const bottom = y + HEADER_HEIGHT - PADDING;
-  document.roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 5).fill(PDF_COLORS.ink);
-  const style = { style: 'strong', color: 'paper' } as const;
-  writer.drawLines([{ text: 'Item', ...style }], PAGE_MARGIN + PADDING, bottom - 12);
+  document
+    .lineWidth(1)
+    .roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 8)
+    .fillAndStroke(PDF_COLORS.muted, PDF_COLORS.ink);
+  writer.drawLines([{ text: 'Item', style: 'strong' }], PAGE_MARGIN + PADDING, bottom - 12);
   ALLERGENS.forEach((allergen, index) => {
     const centerX = getColumnLeft(writer, index) + ALLERGEN_COLUMN_WIDTH / 2;
     document.save().translate(centerX, bottom).rotate(-90);
-    writer.drawLines([{ text: ALLERGEN_NAMES[allergen].name, ...style }], 0, -6);
+    writer.drawLines([{ text: ALLERGEN_NAMES[allergen].name, style: 'strong' }], 0, -6);
     document.restore();
   });
   writer.y += HEADER_HEIGHT + 2;
@@ -61,7 +64,8 @@ function drawContainsDot(document: PDFKit.PDFDocument, x: number, y: number): vo
 }
 
 function drawItem(writer: PdfWriter, { name, category, allergens }: MatrixItem): void {
-  const details = [category, allergens.length === 0 ? 'No allergens listed' : ''].filter(Boolean);
+  // The names repeat the ticks for a screen reader and for a text search.
+  const details = [category, `Allergens: ${formatAllergens(allergens)}`].filter(Boolean);
   const lines = writer.wrapLines(
     [
       { text: name, style: 'strong' },
@@ -78,7 +82,7 @@ function drawItem(writer: PdfWriter, { name, category, allergens }: MatrixItem):
   ALLERGENS.forEach((allergen, index) => {
     const left = getColumnLeft(writer, index);
     if (index % 2 === 0) {
-      document.rect(left, y + 0.25, ALLERGEN_COLUMN_WIDTH, height).fill(PDF_COLORS.cream);
+      document.rect(left, y + 1, ALLERGEN_COLUMN_WIDTH, height - 2).fill(PDF_COLORS.cream);
     }
     if (allergens.includes(allergen)) {
       drawContainsDot(document, left + ALLERGEN_COLUMN_WIDTH / 2, y + height / 2);
@@ -99,8 +103,7 @@ function sortByName(items: MatrixItem[]): MatrixItem[] {
 async function* drawMatrix(writer: PdfWriter, items: MatrixItem[]): DrawingSteps {
   drawTitleBlock(writer);
   const text =
-    'A tick means that the catalog lists the allergen for the item. Cross-contact in the kitchen is not covered. ' +
-    'Gluten stands for cereals containing gluten, and sulphites for sulphur dioxide and sulphites.';
+    'A tick means that the catalog lists the allergen for the item. Cross-contact in the kitchen is not covered.';
   writer.drawParagraph([{ text }], 10);
   if (items.length === 0) {
     writer.drawParagraph([{ text: 'The catalog has no items yet.', style: 'lead' }], 0);

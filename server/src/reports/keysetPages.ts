@@ -2,7 +2,7 @@ import type { Pages, TimeSpan } from '@lidmark/domain';
 import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-export const REPORT_PAGE_SIZE = 1000;
+const REPORT_PAGE_SIZE = 1000;
 
 /** The clauses that select one page. The caller adds its own conditions to `where`. */
 export interface PageClauses {

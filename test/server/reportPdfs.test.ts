@@ -1,0 +1,146 @@
+import type { RowLists, Site } from '@lidmark/domain';
+import { createTestBatch, createTestItem, TEST_NOW } from '../support/domain';
+import { extractPdfPages } from '../support/reports/extractPdfPages';
+import {
+  createTestRecord,
+  createTestSchedule,
+  createUnfinishedCoolingLog,
+  type RowOwner,
+} from '../support/reports/reportRows';
+import {
+  createTestOrganization,
+  seedRows,
+  startTestServer,
+  type TestServer,
+  type TestUser,
+} from '../support/server';
+
+let server: TestServer;
+let site: Site;
+let admin: TestUser;
+let owner: RowOwner;
+
+beforeAll(async () => {
+  server = await startTestServer({ clock: { getCurrentTime: () => TEST_NOW } });
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  ({ site, admin } = await createTestOrganization(server));
+  owner = { siteId: site.id, userId: admin.id };
+});
+
+describe('the inspection pack', () => {
+  async function readPackPages(rows: Partial<RowLists>) {
+    await seedRows(server, site.orgId, rows);
+    const query = { siteId: site.id, from: '2026-12-01', to: '2026-12-31' };
+    return extractPdfPages(await admin.callRoute('exportInspectionPack', { query }));
+  }
+
+  async function readPackText(rows: Partial<RowLists>) {
+    return (await readPackPages(rows)).join(' ');
+  }
+
+  test('names the business and its licence number', async () => {
+    expect(await readPackText({})).toMatch(/Business Test Kitchens .* Licence number FB-1024/);
+  });
+
+  test('lists a late and a missed check, with the completion rate', async () => {
+    const schedule = createTestSchedule(owner, '2026-12-30T00:00Z');
+    const occurrence = { scheduleId: schedule.id, scheduledAt: Date.parse('2026-12-30T08:00Z') };
+    const record = createTestRecord(owner, '2026-12-30T08:45Z', occurrence);
+
+    expect(await readPackText({ schedules: [schedule], records: [record] })).toMatch(
+      /50% Completion rate .* 30 December 2026 .* 08:45 late .* 31 December 2026 .* Missed/,
+    );
+  });
+
+  test('lists a fail with its corrective action', async () => {
+    const fields = { value: 8, result: 'fail', note: 'Moved the crème' } as const;
+    const records = [createTestRecord(owner, '2026-12-10T08:00Z', fields)];
+
+    expect(await readPackText({ records })).toMatch(/Corrective action .* 8.0 °C Moved the crème/);
+  });
+
+  test('lists a correction once, beside the original value', async () => {
+    const original = createTestRecord(owner, '2026-12-10T08:00Z', { value: 1 });
+    const fields = { value: 4, correctsId: original.id, correctionReason: 'Wrong probe' };
+    const correction = createTestRecord(owner, '2026-12-10T08:05Z', fields);
+
+    const text = await readPackText({ records: [original, correction] });
+
+    expect(text.match(/Pass \S+ °C Pass \S+ °C Wrong probe/g)).toEqual([
+      'Pass 1.0 °C Pass 4.0 °C Wrong probe',
+    ]);
+  });
+
+  test('lists an unfinished cooling log', async () => {
+    const coolingLogs = [createUnfinishedCoolingLog(owner, '2026-12-10T14:00Z')];
+
+    expect(await readPackText({ coolingLogs })).toMatch(/Beef ragù .* Not finished 74.0 °C/);
+  });
+
+  test('lists a delivery with its supplier and batch code', async () => {
+    const item = createTestItem({ siteId: site.id });
+    const delivery = createTestBatch(item, {
+      source: 'delivery',
+      preparedAt: Date.parse('2026-12-10T09:00Z'),
+      createdBy: admin.id,
+      supplierName: 'Meadow Dairy',
+      supplierCode: 'MD-77',
+    });
+
+    expect(await readPackText({ items: [item], batches: [delivery] })).toContain(
+      'Chicken stock 4 L Meadow Dairy MD-77',
+    );
+  });
+
+  test('transliterates characters that the fonts lack', async () => {
+    const records = [createTestRecord(owner, '2026-12-10T08:00Z', { target: 'Łódź Борщ' })];
+
+    expect(await readPackText({ records })).toContain('Łódz Borshch');
+  });
+
+  test('keeps every line of a note that is longer than a page', async () => {
+    const note = 'WWWWWWWWWWW '.repeat(160);
+    const records = [createTestRecord(owner, '2026-12-10T08:00Z', { note })];
+
+    expect((await readPackText({ records })).match(/W{11}/g)).toHaveLength(160);
+  });
+
+  test('repeats the table header and numbers every page', async () => {
+    const timesOfDay = ['08:00', '12:00', '16:00', '20:00'];
+    const schedules = [createTestSchedule(owner, '2026-12-01T00:00Z', timesOfDay)];
+
+    const pages = await readPackPages({ schedules });
+
+    expect(pages[1]).toMatch(/Page 2 Scheduled checks, continued Due Check Limits/);
+    expect(pages.at(-1)).toContain(`End of the inspection pack: ${pages.length} pages.`);
+  });
+});
+
+describe('the allergen matrix', () => {
+  async function readMatrixText(items: RowLists['items']) {
+    await seedRows(server, site.orgId, { items });
+    const bytes = await admin.callRoute('exportAllergenMatrix', { query: { siteId: site.id } });
+    return (await extractPdfPages(bytes)).join(' ');
+  }
+
+  test('lists items by name with their allergens', async () => {
+    const text = await readMatrixText([
+      createTestItem({ siteId: site.id, name: 'Rice', allergens: [] }),
+      createTestItem({ siteId: site.id, name: 'Éclair', allergens: ['eggs', 'milk'] }),
+    ]);
+
+    expect(text).toMatch(/Éclair .* EGGS, MILK Rice .* NONE/);
+  });
+
+  test('leaves out archived and custom items', async () => {
+    const text = await readMatrixText([
+      createTestItem({ siteId: site.id, archived: true }),
+      createTestItem({ siteId: site.id, custom: true }),
+    ]);
+
+    expect(text).toContain('The catalog has no items yet.');
+  });
+});
