@@ -13,7 +13,7 @@ export function BrandHeader() {
     <View style={styles.header}>
       <Wordmark size={64} />
       <AppText variant="bodyLarge" color="textSecondary" align="center">
-        Labels, stock and checks for your kitchen
+        Kitchen labels, stock and checks
       </AppText>
       <View aria-hidden style={styles.week}>
         {WEEK.map((date) => (

@@ -20,19 +20,18 @@ export function TemporaryPasswordCard({ member, temporaryPassword }: IssuedPassw
             {temporaryPassword}
           </AppText>
         </Field>
-        <Button
-          label="Share details"
-          icon="share-outline"
-          variant="secondary"
-          isCompact
-          onPress={() => runAction(() => fileSharing.shareText(signInDetails))}
-        />
       </Card>
       <AlertBanner
         tone="warning"
         icon="eye-outline"
         title="Shown only once"
         message={`Give it to ${member.displayName} now. They choose their own password when they sign in.`}
+      />
+      <Button
+        label="Share details"
+        icon="share-outline"
+        variant="secondary"
+        onPress={() => runAction(() => fileSharing.shareText(signInDetails))}
       />
     </>
   );
