@@ -52,6 +52,7 @@ export default function StockScreen() {
         <>
           <IconButton
             icon="clipboard-outline"
+            variant="outlined"
             accessibilityLabel="Stock count"
             onPress={() => router.navigate('/stock/count')}
           />

@@ -49,22 +49,15 @@ export function groupOpenBatches(batches: StockRows['batches']): Map<string, Bat
   return batchesByItemId;
 }
 
-function isMislabelled(batch: Batch, item: CatalogItem): boolean {
-  // This loop allocates nothing, and nearly every batch leaves it without a missing allergen.
-  for (let index = 0; index < item.allergens.length; index += 1) {
-    if (item.allergens[index] !== batch.allergensSnapshot[index]) {
-      return listMissingAllergens(batch, item).length > 0;
-    }
-  }
-  return false;
-}
-
 /** `openBatches` must all belong to `item`. */
 export function calculateItemStock(
   item: CatalogItem,
   openBatches: readonly Batch[],
   now: number,
 ): ItemStock {
+  const { allergens, unit: itemUnit } = item;
+  const allergenCount = allergens.length;
+  const unitAmount = toBaseAmount(1, itemUnit);
   let baseAmount = 0;
   let expiredCount = 0;
   let unconvertibleCount = 0;
@@ -72,20 +65,29 @@ export function calculateItemStock(
   let nextExpiresAt = Infinity;
   let firstExpiresAt = Infinity;
 
-  for (const batch of openBatches) {
-    const { expiresAt, unit } = batch;
+  // This loop runs for every open batch after every mutation, without a JIT on the phone. For the
+  // usual batch, which has its item's unit and allergens, it avoids iterators and function calls.
+  for (let index = 0; index < openBatches.length; index += 1) {
+    const batch = openBatches[index] as Batch;
+    const { expiresAt, unit, allergensSnapshot } = batch;
+
+    let matchCount = 0;
+    while (matchCount < allergenCount && allergens[matchCount] === allergensSnapshot[matchCount]) {
+      matchCount += 1;
+    }
+    if (matchCount < allergenCount && listMissingAllergens(batch, item).length > 0) {
+      mislabelledCount += 1;
+    }
+
     if (expiresAt < firstExpiresAt) firstExpiresAt = expiresAt;
-    if (isMislabelled(batch, item)) mislabelledCount += 1;
     if (now > expiresAt || batch.status === 'expired') {
       expiredCount += 1;
       continue;
     }
     if (expiresAt < nextExpiresAt) nextExpiresAt = expiresAt;
-    if (unit === item.unit || canConvertUnit(unit, item.unit)) {
-      baseAmount += toBaseAmount(batch.remaining, unit);
-    } else {
-      unconvertibleCount += 1;
-    }
+    if (unit === itemUnit) baseAmount += Math.round(batch.remaining * unitAmount);
+    else if (canConvertUnit(unit, itemUnit)) baseAmount += toBaseAmount(batch.remaining, unit);
+    else unconvertibleCount += 1;
   }
 
   const threshold = getActiveThreshold(item);
@@ -100,4 +102,30 @@ export function calculateItemStock(
     nextExpiresAt,
     firstExpiresAt,
   };
+}
+
+const lastResultsByItem = new WeakMap<
+  CatalogItem,
+  { openBatches: readonly Batch[]; now: number; stock: ItemStock }
+>();
+
+function areBatchesIdentical(left: readonly Batch[], right: readonly Batch[]): boolean {
+  if (left.length !== right.length) return false;
+  for (let index = 0; index < left.length; index += 1) {
+    if (left[index] !== right[index]) return false;
+  }
+  return true;
+}
+
+/** `calculateItemStock`, memoized per item: a mutation replaces only the rows that it changes. */
+export function getItemStock(
+  item: CatalogItem,
+  openBatches: readonly Batch[],
+  now: number,
+): ItemStock {
+  const last = lastResultsByItem.get(item);
+  if (last?.now === now && areBatchesIdentical(last.openBatches, openBatches)) return last.stock;
+  const stock = calculateItemStock(item, openBatches, now);
+  lastResultsByItem.set(item, { openBatches, now, stock });
+  return stock;
 }

@@ -1,7 +1,7 @@
 import type { Batch } from '../batches/schema';
 import { getBatchStatus } from '../batches/status';
 import { compareKeys, DAY_MS, getEndOfDay, getSiteDate, type SiteZone } from '../common';
-import { calculateItemStock, groupOpenBatches, type ItemStock, type StockRows } from './itemStock';
+import { getItemStock, groupOpenBatches, type ItemStock, type StockRows } from './itemStock';
 
 export const STOCK_STATUS_FILTERS = ['expiringToday', 'within24h', 'expired', 'low'] as const;
 export type StockStatusFilter = (typeof STOCK_STATUS_FILTERS)[number];
@@ -42,7 +42,7 @@ export function summarizeStock(
   items.forEach((item) => {
     const itemBatches = batchesByItemId.get(item.id);
     if (!itemBatches && item.lowStockThreshold === null) return;
-    const stock = calculateItemStock(item, itemBatches ?? [], now);
+    const stock = getItemStock(item, itemBatches ?? [], now);
     if (!itemBatches && !stock.isLow) return;
     stocks.push(stock);
     if (stock.nextExpiresAt <= endOfToday) itemCounts.expiringToday += 1;

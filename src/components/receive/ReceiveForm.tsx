@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { listDeliveries, type AcceptedDelivery } from '@lidmark/domain';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToday } from '../../hooks/useNow';
+import { spacing } from '../../theme';
 import {
   Button,
   DiscardChangesSheet,
@@ -93,20 +95,22 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
         )
       }
       footer={
-        <>
-          <Button
-            label={hasNextLine ? 'Save and next' : saveLabel}
-            onPress={() => submitForm(hasNextLine ? 'next' : 'leave')}
-          />
+        <View style={styles.actions}>
           {!shopping && (
             <Button
               label="Save and add another"
               variant="secondary"
               isCompact
               onPress={() => submitForm('next')}
+              style={styles.secondaryAction}
             />
           )}
-        </>
+          <Button
+            label={hasNextLine ? 'Save and next' : saveLabel}
+            onPress={() => submitForm(hasNextLine ? 'next' : 'leave')}
+            style={styles.primaryAction}
+          />
+        </View>
       }
     >
       <ItemFields form={form} deliveries={deliveries} isItemFixed={shopping !== undefined} />
@@ -123,3 +127,10 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // One row, so that the form keeps some room above the keyboard on a small phone.
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  primaryAction: { flexGrow: 1 },
+  secondaryAction: { flexShrink: 1 },
+});

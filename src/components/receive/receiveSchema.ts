@@ -41,14 +41,14 @@ const sharedSchema = z.object({
 
 /** A rejected delivery makes no batch, so it needs a note but no quantity or use-by date. */
 export function createReceiveSchema(today: string) {
+  const stockedSchema = sharedSchema.extend({
+    quantity: decimalText.pipe(quantitySchema),
+    useByDate: createUseByDateSchema(today),
+  });
   return z.custom<ReceiveFormValues>().pipe(
     z.discriminatedUnion('outcome', [
-      sharedSchema.extend({
-        outcome: z.enum(['unchecked', 'accepted']),
-        quantity: decimalText.pipe(quantitySchema),
-        useByDate: createUseByDateSchema(today),
-        note: deliveryNoteSchema,
-      }),
+      stockedSchema.extend({ outcome: z.literal('unchecked'), note: z.string() }),
+      stockedSchema.extend({ outcome: z.literal('accepted'), note: deliveryNoteSchema }),
       sharedSchema.extend({
         outcome: z.literal('rejected'),
         quantity: z.string(),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { AlertBanner } from '../ui';
+import { DangerLink } from './DangerLink';
 import { formatBatchCount } from './stockText';
 
 interface AllergenWarningBannerProps {
@@ -11,14 +11,12 @@ interface AllergenWarningBannerProps {
 export function AllergenWarningBanner({ batchCount, itemId }: AllergenWarningBannerProps) {
   if (batchCount === 0) return null;
   return (
-    <AlertBanner
+    <DangerLink
       title={`Allergen missing on ${formatBatchCount(batchCount)}`}
-      message="The allergens changed after labelling."
-      action={{
-        label: 'Correct the labels',
-        onPress: () =>
-          router.navigate(itemId ? `/allergen-warnings?itemId=${itemId}` : '/allergen-warnings'),
-      }}
+      message="Tap to print corrected labels"
+      onPress={() =>
+        router.navigate(itemId ? `/allergen-warnings?itemId=${itemId}` : '/allergen-warnings')
+      }
     />
   );
 }

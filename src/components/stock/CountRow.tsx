@@ -28,7 +28,7 @@ export const CountRow = memo(function CountRow({ batch, onEdit, onCount }: Count
     <ListItem
       leading={<DayDot date={getSiteDate(batch.expiresAt, site)} today={getSiteDate(now, site)} />}
       title={batch.itemNameSnapshot}
-      subtitle={formatLabelCode(batch.labelCode)}
+      subtitle={`${formatLabelCode(batch.labelCode)}${isCounted ? ' · counted' : ''}`}
       trailing={
         isCounted ? (
           <StatusBadge label={quantityText} tone="success" icon="checkmark" />
@@ -36,7 +36,6 @@ export const CountRow = memo(function CountRow({ batch, onEdit, onCount }: Count
           <AppText variant="subheading">{quantityText}</AppText>
         )
       }
-      accessibilityLabel={`${batch.itemNameSnapshot}, ${formatLabelCode(batch.labelCode)}, ${quantityText}, ${isCounted ? 'counted' : 'not counted'}`}
       action={
         !isCounted && (
           <IconButton

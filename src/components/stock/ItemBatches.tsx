@@ -16,6 +16,7 @@ import { useRows } from '../../hooks/useRows';
 import { BatchRow } from '../batch/BatchRow';
 import { AlertBanner, EmptyView, GroupedList, type ListSection } from '../ui';
 import { AllergenWarningBanner } from './AllergenWarningBanner';
+import { DangerLink } from './DangerLink';
 import { ItemStockCard } from './ItemStockCard';
 import { formatBatchCount } from './stockText';
 
@@ -69,13 +70,10 @@ export function ItemBatches({ item }: { item: CatalogItem }) {
         <>
           <AllergenWarningBanner batchCount={stock.mislabelledCount} itemId={item.id} />
           {stock.expiredCount > 0 && (
-            <AlertBanner
+            <DangerLink
               title={`${formatBatchCount(stock.expiredCount)} expired`}
-              message="Do not use. Expired food isn’t in the total."
-              action={{
-                label: 'Discard expired',
-                onPress: () => router.navigate(`/stock/expired?itemId=${item.id}`),
-              }}
+              message="Do not use. Tap to discard."
+              onPress={() => router.navigate(`/stock/expired?itemId=${item.id}`)}
             />
           )}
           <ItemStockCard stock={stock} />

@@ -12,7 +12,7 @@ interface StockRowProps {
   onOpen: (itemId: string) => void;
 }
 
-/** Every summary makes new `ItemStock` objects, so they are compared by their fields. */
+/** The minute tick and the filters make new `ItemStock` objects, so they are compared by their fields. */
 function arePropsEqual(previous: StockRowProps, next: StockRowProps): boolean {
   return (
     previous.isSelected === next.isSelected &&
