@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, expect, test } from '../support/e2e';
-import { pressButton, typeTemperature } from '../support/e2e/recordSteps';
+import { advanceMinutes, pressButton, typeTemperature } from '../support/e2e/recordSteps';
 
 async function pickDate(page: Page, date: string): Promise<void> {
   await pressButton(page, /choose a day/);
@@ -27,6 +27,17 @@ test('logging a failed check @main', async ({ page, openApp }) => {
   await captureScreen(page, 'records-detail');
   await page.getByRole('img', { name: /Chart of/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'records-detail-photo');
+});
+
+test('a round from Home @main', async ({ page, openApp }) => {
+  await openApp({ role: 'staff' });
+  await advanceMinutes(page, 50);
+  await page.getByRole('button', { name: 'Log Walk-in fridge' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'records-home-overdue');
+  await pressButton(page, 'Log Walk-in fridge');
+  await typeTemperature(page, '3.5');
+  await pressButton(page, 'Save record');
+  await captureScreen(page, 'records-next-check');
 });
 
 test('new records', async ({ page, openApp }) => {

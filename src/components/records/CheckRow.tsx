@@ -26,7 +26,6 @@ interface CheckRowProps {
 export function CheckRow({ check, onLog }: CheckRowProps) {
   const site = useSite();
   if (check.record) return <RecordRow record={check.record} check={check} />;
-  const isOpen = isCheckOpen(check);
   return (
     <ListItem
       icon={RECORD_TYPE_TEXT[check.type].icon}
@@ -36,8 +35,7 @@ export function CheckRow({ check, onLog }: CheckRowProps) {
         formatTemperatureLimits(check, site.temperatureUnit),
       )}
       trailing={<StatusBadge {...STATUS_BADGES[check.status]} />}
-      hasChevron={isOpen}
-      onPress={isOpen ? () => onLog(check) : undefined}
+      onPress={isCheckOpen(check) ? () => onLog(check) : undefined}
     />
   );
 }

@@ -33,9 +33,11 @@ export function RecordSheet({ subject, onSaved, onClose }: RecordSheetProps) {
     formatTemperatureLimits(limits, site.temperatureUnit),
   );
 
+  // One line, because on a small phone a taller toast covers the title of the next check.
   function describeSaved({ value, result }: Observation): string {
-    const reading = value !== null && formatTemperature(value, site.temperatureUnit);
-    return `Saved: ${joinDetails(target, reading, RECORD_TYPE_TEXT[type].resultNames[result])}`;
+    if (result === 'fail') return `${target}: fail saved`;
+    if (value === null) return `${target} saved`;
+    return `${target}: ${formatTemperature(value, site.temperatureUnit)}`;
   }
 
   async function handleSave({ correctionReason, ...observation }: ObservationOutput) {
