@@ -12,7 +12,7 @@ import { useDispatch } from './useDispatch';
 import { usePrintLabels } from './usePrintLabels';
 import { useDatingRules } from './useRows';
 
-/** A call this soon after the previous one is the second half of a double tap. */
+/** A call this soon after the previous one started or ended is the second half of a double tap. */
 const DOUBLE_TAP_MS = 500;
 
 function describeDrafts([first, ...others]: readonly BatchDraft[]): string {
@@ -33,21 +33,30 @@ export function usePrintNewBatches(): (drafts: readonly BatchDraft[]) => Promise
   const rules = useDatingRules();
   const printLabels = usePrintLabels();
   const dispatch = useDispatch();
-  const lastCallAtRef = useRef(-Infinity);
+  const lockTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // A button's busy state is not enough, since the printer may answer between the two taps. Nor is
+  // comparing times: the render after the first tap can delay the handling of the second.
+  const lockBriefly = useCallback(() => {
+    clearTimeout(lockTimeoutRef.current);
+    lockTimeoutRef.current = setTimeout(() => {
+      lockTimeoutRef.current = undefined;
+    }, DOUBLE_TAP_MS);
+  }, []);
 
   return useCallback(
     async (drafts) => {
-      const now = services.getCurrentTime();
-      // A button's busy state cannot do this: the printer may answer between the two taps.
-      if (Math.abs(now - lastCallAtRef.current) < DOUBLE_TAP_MS) return false;
-      lastCallAtRef.current = now;
+      if (lockTimeoutRef.current !== undefined) return false;
+      lockBriefly();
 
+      const now = services.getCurrentTime();
       const intents = drafts.map((draft) => buildDraftIntent(draft, now, rules));
       const labels = intents.map(({ payload }) => ({
         batchId: payload.batchId,
         copies: payload.containerCount,
       }));
       const { isSaved, isPrinted, writtenCount } = await printLabels({ intents, labels });
+      if (isSaved) lockBriefly();
 
       async function undoPrint() {
         if (!(await dispatch(...labels.map(({ batchId }) => buildUndoIntent(batchId))))) return;
@@ -64,6 +73,6 @@ export function usePrintNewBatches(): (drafts: readonly BatchDraft[]) => Promise
       }
       return isSaved;
     },
-    [services, rules, printLabels, dispatch],
+    [services, rules, printLabels, dispatch, lockBriefly],
   );
 }

@@ -1,6 +1,7 @@
 import {
   countCopies,
   type Account,
+  type CustomItem,
   type MutationIntent,
   type PrinterConfig,
   type Site,
@@ -54,6 +55,12 @@ export interface PrintState {
   failureFault: PrinterFault | null;
   /** What the printer at `config` last reported, to a status query or to a print. */
   printerStatus: { config: PrinterConfig; fault: PrinterFault | null; checkedAt: number } | null;
+  /**
+   * The result of the Custom Item sheet, until its print form mounts. It is not a route parameter,
+   * because the router decodes those twice and would alter a name that contains a percent sign.
+   */
+  customItem: CustomItem | null;
+  setCustomItem(customItem: CustomItem | null): void;
   /** Rejects with `DomainError` or `StorageError` only when `intents` were not stored. */
   printLabels(account: Account, site: Site, order: PrintOrder): Promise<PrintOutcome>;
   checkPrinter(): Promise<void>;
@@ -121,6 +128,9 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
       failedLabels: storedLabels.getState().value,
       failureFault: null,
       printerStatus: null,
+      customItem: null,
+
+      setCustomItem: (customItem) => set({ customItem }),
 
       async printLabels(account, site, { intents = [], labels: requests }) {
         const config = printerConfig.getState().value;

@@ -43,5 +43,7 @@ export const catalogItemSchema = itemFieldsSchema.extend({
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 
 /** An item that is created together with its first batch. */
-export const customItemSchema = z.object({ fields: itemFieldsSchema, saveToCatalog: z.boolean() });
-export type CustomItem = z.infer<typeof customItemSchema>;
+export interface CustomItem {
+  fields: ItemFields;
+  saveToCatalog: boolean;
+}

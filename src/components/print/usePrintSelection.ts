@@ -2,22 +2,16 @@ import { generateId, getSubjectFields, type CustomItem, type PrintSubject } from
 import { router } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useRow } from '../../hooks/useRows';
 import { useIsWideLayout } from '../ui';
 
 /** `key` identifies one opening of the form, which has its own label code and input. */
 type Selection = { key: string } & ({ itemId: string } | { customItem: CustomItem });
 
-function openFormScreen(selection: Selection): void {
-  if ('itemId' in selection) router.navigate(`/print/${selection.itemId}`);
-  else {
-    const params = { item: JSON.stringify(selection.customItem) };
-    router.navigate({ pathname: '/print/custom', params });
-  }
-}
-
 /** What the Print tab prints next: in a pane beside the list on a tablet, else on its own screen. */
 export function usePrintSelection() {
+  const { print } = useAppRuntime();
   const isWide = useIsWideLayout();
   const [selection, setSelection] = useState<Selection | null>(null);
   const [blockedSelection, setBlockedSelection] = useState<Selection | null>(null);
@@ -28,11 +22,17 @@ export function usePrintSelection() {
   const requestSelection = useCallback(
     (next: Selection) => {
       Keyboard.dismiss();
-      if (!isWide) openFormScreen(next);
-      else if (isPaneDirtyRef.current) setBlockedSelection(next);
-      else setSelection(next);
+      if (isWide) {
+        if (isPaneDirtyRef.current) setBlockedSelection(next);
+        else setSelection(next);
+      } else if ('itemId' in next) {
+        router.navigate(`/print/${next.itemId}`);
+      } else {
+        print.getState().setCustomItem(next.customItem);
+        router.navigate('/print/custom');
+      }
     },
-    [isWide],
+    [isWide, print],
   );
 
   const selectItem = useCallback(
