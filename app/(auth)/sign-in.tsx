@@ -64,7 +64,7 @@ export default function SignInScreen() {
       <Button label="Forgot password?" variant="text" onPress={handleForgotPassword} />
       <View style={styles.note}>
         <AppText variant="caption" color="textSecondary" align="center">
-          New here? Your manager sets up your account.
+          Your manager sets up your account.
         </AppText>
       </View>
     </ScreenLayout>
