@@ -58,7 +58,7 @@ test('an allergen added to an item reaches corrected labels', async ({ page, ope
   await openApp({ role: 'manager', path: `/catalog/${itemId}` });
   await page.getByRole('checkbox', { name: /^Mustard/ }).click();
   await clickButton(page, 'Save item');
-  await expect(page.getByText('Label is missing MUSTARD')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Label is missing MUSTARD/ })).toBeVisible();
 
   await clickButton(page, /^Print \d+ corrected labels?$/);
 

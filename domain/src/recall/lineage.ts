@@ -23,7 +23,7 @@ export function groupByLineage(batches: readonly Batch[]): BatchLineage[] {
   return roots.map((root) => [root, ...listDescendants(root)]);
 }
 
-export type BatchOutcome = 'used' | 'discarded' | 'reprinted' | 'opened' | 'frozen' | 'thawed';
+type BatchOutcome = 'used' | 'discarded' | 'reprinted' | 'opened' | 'frozen' | 'thawed';
 
 const OUTCOME_BY_EVENT_TYPE: Record<BatchEventType, BatchOutcome | null> = {
   printed: null,

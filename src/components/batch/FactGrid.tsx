@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../ui';
 
-export interface Fact {
+interface Fact {
   label: string;
   /** A fact without a value is left out. */
   value: string | null;

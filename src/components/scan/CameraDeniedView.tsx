@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useAppRuntime';
 import { runAction } from '../../utils/runAction';
 import { EmptyView } from '../ui';
@@ -6,11 +5,9 @@ import { EmptyView } from '../ui';
 interface CameraDeniedViewProps {
   /** Says what the camera is for and how to carry on without it. */
   message: string;
-  /** Further controls below "Open settings". */
-  children?: ReactNode;
 }
 
-export function CameraDeniedView({ message, children }: CameraDeniedViewProps) {
+export function CameraDeniedView({ message }: CameraDeniedViewProps) {
   const { systemSettings } = useServices();
   return (
     <EmptyView
@@ -21,8 +18,6 @@ export function CameraDeniedView({ message, children }: CameraDeniedViewProps) {
         label: 'Open settings',
         onPress: () => runAction(() => systemSettings.openAppSettings()),
       }}
-    >
-      {children}
-    </EmptyView>
+    />
   );
 }

@@ -42,7 +42,7 @@ export function ScanScreen() {
         control={control}
         name="labelCode"
         label="Label code"
-        hint="It is printed under the QR code, like 7K2MQ-9XD4R."
+        hint="Under the QR code, like 7K2MQ-9XD4R"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -55,8 +55,8 @@ export function ScanScreen() {
   if (permission === 'denied') {
     return (
       <ScreenLayout variant="tab" title={TITLE} footer={findButton}>
-        <CameraDeniedView message="Lidmark needs the camera to read QR codes. Allow it in settings, or enter the code by hand." />
         {codeForm}
+        <CameraDeniedView message="Lidmark needs the camera to read QR codes. Allow it in settings, or type the code above." />
       </ScreenLayout>
     );
   }
