@@ -53,7 +53,7 @@ export default function PrintScreen() {
       subject={subject}
       onSaved={handleSaved}
       onDirtyChange={selection.setIsPaneDirty}
-      headerAction={
+      secondaryAction={
         'customItem' in subject && (
           <EditCustomItemButton
             customItem={subject.customItem}

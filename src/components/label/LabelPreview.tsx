@@ -13,12 +13,16 @@ import { colors, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { LabelPreviewText } from './LabelPreviewText';
 
+// On a tablet, a preview at the container's width would push the form below the fold.
+const MAX_HEIGHT = 208;
+const MIN_WIDTH = 240;
+
 interface LabelPreviewProps {
   content: LabelContent;
   format: LabelFormat;
 }
 
-/** Draws the layout that the printer receives, scaled to the width of its container. */
+/** Draws the layout that the printer receives, scaled to fit its container. */
 export function LabelPreview({ content, format }: LabelPreviewProps) {
   const layout = buildLabelLayout(content, format);
   if (!layout.fits) {
@@ -33,12 +37,13 @@ export function LabelPreview({ content, format }: LabelPreviewProps) {
       </View>
     );
   }
+  const maxWidth = Math.max(MIN_WIDTH, (MAX_HEIGHT * layout.width) / layout.height);
   return (
     <View
       accessible
       role="img"
       aria-label={`Label preview. ${describeLabel(content)}`}
-      style={styles.frame}
+      style={[styles.frame, { maxWidth }]}
     >
       <LabelDrawing layout={layout} />
     </View>
@@ -81,6 +86,7 @@ function LabelDrawing({ layout }: { layout: LabelLayout }) {
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
+    alignSelf: 'center',
     padding: spacing.xs,
     borderWidth: sizes.outline,
     borderColor: colors.outline,

@@ -2,14 +2,13 @@ import type { PrintSubject } from '@lidmark/domain';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { sizes, spacing } from '../../theme';
-import { AppText } from '../ui';
+import { spacing } from '../../theme';
 import { PrintButton, PrintFormFields } from './PrintFormFields';
 import { usePrintForm } from './usePrintForm';
 
 interface PrintFormPaneProps {
   subject: PrintSubject;
-  headerAction?: ReactNode;
+  secondaryAction?: ReactNode;
   onSaved: () => void;
   /** Reports whether replacing the pane would drop the user's input. */
   onDirtyChange: (isDirty: boolean) => void;
@@ -18,7 +17,7 @@ interface PrintFormPaneProps {
 /** The print form beside the list, on a tablet. */
 export function PrintFormPane({
   subject,
-  headerAction,
+  secondaryAction,
   onSaved,
   onDirtyChange,
 }: PrintFormPaneProps) {
@@ -32,12 +31,6 @@ export function PrintFormPane({
 
   return (
     <>
-      <View style={styles.header}>
-        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
-          {printForm.fields.name}
-        </AppText>
-        {headerAction}
-      </View>
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
         bottomOffset={spacing.xxl}
@@ -47,15 +40,17 @@ export function PrintFormPane({
         <PrintFormFields printForm={printForm} />
       </KeyboardAwareScrollView>
       <View style={styles.footer}>
-        <PrintButton printForm={printForm} />
+        {secondaryAction}
+        <View style={styles.fill}>
+          <PrintButton printForm={printForm} />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   content: { gap: spacing.md },
-  footer: { paddingBottom: spacing.md },
+  footer: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md },
 });
