@@ -32,6 +32,9 @@ function createAppProject(platform, testMatch, testPathIgnorePatterns = []) {
 
 const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.{ts,tsx}';
 
+// pdf2json otherwise logs a warning about its worker for every PDF that a test reads.
+process.env.PDF2JSON_DISABLE_LOGS = '1';
+
 /** @type {import('jest').Config} */
 module.exports = {
   // With an empty transform cache, the first screen test of a worker compiles React Native.

@@ -19,7 +19,7 @@ test('exports the inspection pack and a waste CSV from the real server', async (
   server,
 }) => {
   await openApp({ role: 'manager', apiUrl: server.url });
-  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: /More/ }).click();
   await page.getByRole('button', { name: /^Reports/ }).click();
 
   const pack = await downloadFile(page, 'Export inspection pack PDF');

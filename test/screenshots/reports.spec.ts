@@ -12,6 +12,7 @@ async function scrollToHeading(page: Page, name: string) {
   await page.getByRole('heading', { name }).evaluate((heading) => {
     heading.style.scrollMarginTop = '24px';
     heading.scrollIntoView({ block: 'start' });
+    window.scrollTo(0, 0);
   });
 }
 
@@ -54,6 +55,32 @@ for (const [condition, name, text] of [
     await captureScreen(page, name);
   });
 }
+
+test('reports while loading', async ({ page, openApp }) => {
+  await openApp({ role: 'manager', path: '/reports' });
+  await page.evaluate(() => window.lidmark.services.network.setCondition('stalled'));
+  await page.getByRole('tab', { name: 'Waste' }).click();
+  await captureScreen(page, 'reports-loading');
+});
+
+test('reports with an unsynced change', async ({ page, openApp }) => {
+  await openApp({ role: 'manager', path: '/print' });
+  await page.evaluate(() => {
+    const { api } = window.lidmark.services;
+    const callRoute = api.callRoute.bind(api);
+    api.callRoute = (name, input, accessToken) =>
+      name === 'pushMutations' ? new Promise(() => undefined) : callRoute(name, input, accessToken);
+  });
+  await page
+    .getByRole('button', { name: /^Print .+/ })
+    .first()
+    .click();
+  await page.getByRole('tab', { name: /More/ }).click();
+  await page.getByRole('button', { name: /^Reports/ }).click();
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await expect(page.getByRole('button', { name: 'Export anyway' })).toBeVisible();
+  await captureScreen(page, 'reports-unsynced');
+});
 
 test('reports for staff', async ({ page, openApp }) => {
   await openApp({ role: 'staff', path: '/reports' });

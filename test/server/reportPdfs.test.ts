@@ -55,6 +55,19 @@ describe('the inspection pack', () => {
     );
   });
 
+  test('lists both records when two phones logged the same check', async () => {
+    const schedule = createTestSchedule(owner, '2026-12-31T00:00Z');
+    const occurrence = { scheduleId: schedule.id, scheduledAt: Date.parse('2026-12-31T08:00Z') };
+    const records = [
+      createTestRecord(owner, '2026-12-31T08:01Z', occurrence),
+      createTestRecord(owner, '2026-12-31T08:02Z', occurrence),
+    ];
+
+    expect(await readPackText({ schedules: [schedule], records })).toMatch(
+      /Pass 08:01 .* Pass 08:02/,
+    );
+  });
+
   test('lists a fail with its corrective action', async () => {
     const fields = { value: 8, result: 'fail', note: 'Moved the crème' } as const;
     const records = [createTestRecord(owner, '2026-12-10T08:00Z', fields)];

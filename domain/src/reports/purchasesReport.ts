@@ -1,4 +1,5 @@
 import { formatQuantity, UNIT_NAMES } from '../common';
+import { formatPrice, sumPrices } from '../shopping/prices';
 import type { ShoppingLine, ShoppingList } from '../shopping/schema';
 import {
   createCountFigure,
@@ -7,14 +8,11 @@ import {
   type ReportColumn,
   type ReportSummary,
 } from './defineReport';
-import { formatPrice } from './formatPrice';
 import type { PreviewRow, ReportChart } from './schema';
 import { flatMapPages, toTimeSpan, type Pages, type ReportContext } from './source';
 import { findHighestBar, sumValues, Timeline } from './Timeline';
 
 const MAX_ROW_BAR_COUNT = 4;
-/** Prices have at most 3 decimals, so they add up exactly as integer thousandths. */
-const PRICE_SCALE = 1000;
 
 interface PurchaseEntry extends ShoppingLine {
   at: number;
@@ -56,7 +54,8 @@ function toPreviewRow(entry: PurchaseEntry, { site }: ReportContext): PreviewRow
 
 function buildSpendChart(timeline: Timeline, currency: string): ReportChart {
   const bars = timeline.listPeriods().map((period) => {
-    const spend = sumValues(period) / PRICE_SCALE;
+    // sumPrices rounds away the floating-point error of the running total.
+    const spend = sumPrices(period.values) ?? 0;
     return { ...period, values: [spend], valueText: formatPrice(spend, currency) };
   });
   const highestBar = findHighestBar(bars);
@@ -79,20 +78,19 @@ async function summarizeEntries(
 ): Promise<ReportSummary> {
   const { currency } = context.site;
   const timeline = new Timeline(context, 'month', 1);
-  const totals = { spend: 0, lineCount: 0, unpricedCount: 0, listCount: 0 };
+  const totals = { lineCount: 0, unpricedCount: 0, listCount: 0 };
   for await (const page of pages) {
     totals.lineCount += page.length;
     totals.listCount += new Set(page.map(({ list }) => list.id)).size;
     for (const { at, price } of page) {
-      const scaledPrice = Math.round((price ?? 0) * PRICE_SCALE);
-      timeline.addAmount(at, 0, scaledPrice);
-      totals.spend += scaledPrice;
       if (price === null) totals.unpricedCount += 1;
+      else timeline.addAmount(at, 0, price);
     }
   }
+  const spend = sumPrices(timeline.listPeriods().map(sumValues)) ?? 0;
   return {
     figures: [
-      { label: 'Spent', value: formatPrice(totals.spend / PRICE_SCALE, currency), tone: 'neutral' },
+      { label: 'Spent', value: formatPrice(spend, currency), tone: 'neutral' },
       createCountFigure(totals.listCount, 'Shopping list', 'Shopping lists'),
       createCountFigure(totals.lineCount, 'Item bought', 'Items bought'),
       createCountFigure(totals.unpricedCount, 'Without a price', 'Without a price', 'warning'),

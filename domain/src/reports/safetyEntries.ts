@@ -1,6 +1,10 @@
 import { addCalendarDays } from '../common';
 import { listChecks, summarizeChecks, type Check } from '../records/checklist';
-import { getOriginalRecordId, resolveCorrections } from '../records/corrections';
+import {
+  getOriginalRecordId,
+  resolveCorrections,
+  type ResolvedRecord,
+} from '../records/corrections';
 import type { RecordType, SafetyRecord } from '../records/schema';
 import { getWorkingDate, getWorkingDayBounds } from '../records/workingDay';
 import type { DateRange } from './schema';
@@ -51,6 +55,8 @@ export interface CheckDay {
   date: string;
   isClosed: boolean;
   checks: Check[];
+  /** Logged for a check that already had a record, or that a schedule edit removed. */
+  extraRecords: ResolvedRecord[];
 }
 
 async function readCheckPage(context: ReportContext, { from, to }: DateRange): Promise<CheckDay[]> {
@@ -63,12 +69,21 @@ async function readCheckPage(context: ReportContext, { from, to }: DateRange): P
   });
   const query = { schedules, records, settings, zone: site, now };
   const checks = listChecks({ ...query, fromDate: from, toDate: to });
+  const matchedIds = new Set(checks.map(({ record }) => record?.original.id));
+  const extraRecords = resolveCorrections(records).filter(
+    ({ original }) => !matchedIds.has(original.id),
+  );
   const days: CheckDay[] = [];
   for (let date = from; date <= to; date = addCalendarDays(date, 1)) {
+    const { startsAt, endsAt } = getWorkingDayBounds(date, rules);
     days.push({
       date,
       isClosed: settings.closedDates.includes(date),
       checks: checks.filter(({ workingDate }) => workingDate === date),
+      extraRecords: extraRecords.filter(
+        ({ original: { scheduledAt } }) =>
+          scheduledAt !== null && scheduledAt >= startsAt && scheduledAt < endsAt,
+      ),
     });
   }
   return days;

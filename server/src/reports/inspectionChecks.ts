@@ -8,6 +8,7 @@ import {
   type CheckDay,
   type CheckStatus,
   type ReportContext,
+  type ResolvedRecord,
 } from '@lidmark/domain';
 import type { PdfRow } from '../pdf/PdfTable';
 import type { PdfText } from '../pdf/pdfTheme';
@@ -22,37 +23,51 @@ const STATUS_TEXTS: Record<CheckStatus, PdfText> = {
   done: { text: 'Done' },
 };
 
-function toCheckRow(check: Check, context: ReportContext): PdfRow {
+function toRecordRow(
+  { original, latest }: ResolvedRecord,
+  isLate: boolean,
+  context: ReportContext,
+): PdfRow {
   const { site, getPersonName } = context;
-  const scheduleCells = [
-    getSiteTimeOfDay(check.scheduledAt, site),
-    check.target,
-    formatTemperatureLimits(check, site.temperatureUnit),
-  ];
-  if (!check.record) {
-    const isBehind = check.status === 'missed' || check.status === 'overdue';
-    const cells = [...scheduleCells, '', [STATUS_TEXTS[check.status]]];
-    return { cells, fill: isBehind ? 'warningTint' : undefined };
-  }
-  const { original, latest } = check.record;
   const timeText = getSiteTimeOfDay(original.at, site);
   return {
     fill: latest.result === 'fail' ? 'dangerTint' : undefined,
     cells: [
-      ...scheduleCells,
+      getSiteTimeOfDay(original.scheduledAt ?? original.at, site),
+      original.target,
+      formatTemperatureLimits(original, site.temperatureUnit),
       formatReading(latest, context),
       [createResultText(latest.result), createCaption(latest === original ? '' : 'Corrected')],
-      check.isLate ? [{ text: `${timeText} late`, style: 'strong', color: 'warning' }] : timeText,
+      isLate ? [{ text: `${timeText} late`, style: 'strong', color: 'warning' }] : timeText,
       getPersonName(original.userId),
     ],
   };
 }
 
-function listDayRows({ date, isClosed, checks }: CheckDay, context: ReportContext) {
+function toCheckRow(check: Check, context: ReportContext): PdfRow {
+  if (check.record) return toRecordRow(check.record, check.isLate, context);
+  const { site } = context;
+  const isBehind = check.status === 'missed' || check.status === 'overdue';
+  return {
+    fill: isBehind ? 'warningTint' : undefined,
+    cells: [
+      getSiteTimeOfDay(check.scheduledAt, site),
+      check.target,
+      formatTemperatureLimits(check, site.temperatureUnit),
+      '',
+      [STATUS_TEXTS[check.status]],
+    ],
+  };
+}
+
+function listDayRows({ date, isClosed, checks, extraRecords }: CheckDay, context: ReportContext) {
+  const rows = [
+    ...checks.map((check) => toCheckRow(check, context)),
+    ...extraRecords.map((record) => toRecordRow(record, false, context)),
+  ];
   const dateText = formatCalendarDate(date, 'EEEE d MMMM yyyy');
-  if (!isClosed && checks.length === 0) return [];
-  const title = isClosed ? `${dateText} · Closed` : dateText;
-  return [title, ...checks.map((check) => toCheckRow(check, context))];
+  if (isClosed) return [`${dateText} · Closed`, ...rows];
+  return rows.length === 0 ? [] : [dateText, ...rows];
 }
 
 export function buildScheduledCheckSection(context: ReportContext): InspectionSection {

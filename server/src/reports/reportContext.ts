@@ -5,7 +5,7 @@ import {
   type ReportSource,
   type Site,
 } from '@lidmark/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import {
   coolingLogs,
@@ -38,7 +38,7 @@ function createReportSource(database: Database, siteId: string): ReportSource {
 
     readCorrections: (recordIds) =>
       readRows(database, 'records', {
-        where: and(isSiteRecord, inArray(records.correctsId, recordIds)),
+        where: and(isSiteRecord, sql`${records.correctsId} = any(${sql.param(recordIds)})`),
       }),
 
     readScheduledRecords: (span) =>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Button, EmptyView, useAnnouncement } from '../ui';
 
-export const OFFLINE_TITLE = 'Reports need a connection';
+const OFFLINE_TITLE = 'Reports need a connection';
 
 export function ReportsOfflineView({ onRetry }: { onRetry: () => unknown }) {
   useAnnouncement(OFFLINE_TITLE);

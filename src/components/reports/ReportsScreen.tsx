@@ -10,11 +10,12 @@ import { useNow } from '../../hooks/useNow';
 import { useReportPreview } from '../../hooks/useReportPreview';
 import { useAccount, useSite } from '../../hooks/useSession';
 import { NetworkError } from '../../services/api/Api';
-import { QueryView } from '../app/QueryView';
+import { describeError } from '../../utils/describeError';
 import {
   AlertBanner,
   Button,
   ChipGroup,
+  ErrorView,
   ListGroup,
   ListItem,
   ScreenLayout,
@@ -22,7 +23,8 @@ import {
 } from '../ui';
 import { DateRangeFilter, resolveRange, type RangeChoice } from './DateRangeFilter';
 import { ReportBody } from './ReportBody';
-import { OFFLINE_TITLE, ReportsOfflineView } from './ReportsOfflineView';
+import { ReportPlaceholder } from './ReportPlaceholder';
+import { ReportsOfflineView } from './ReportsOfflineView';
 import { REPORT_TEXT } from './reportText';
 import { useReportExport } from './useReportExport';
 
@@ -47,6 +49,8 @@ export function ReportsScreen() {
     if (preview.error instanceof NetworkError) {
       return <ReportsOfflineView onRetry={preview.refetch} />;
     }
+    if (preview.error)
+      return <ErrorView message={describeError(preview.error)} onRetry={preview.refetch} />;
     return (
       <>
         {type === 'safety' && (
@@ -67,16 +71,16 @@ export function ReportsScreen() {
             />
           </ListGroup>
         )}
-        <QueryView query={preview} offlineTitle={OFFLINE_TITLE}>
-          {(data) => (
-            <ReportBody
-              type={type}
-              preview={data}
-              zone={site}
-              onWidenRange={canWidenRange ? () => setRangeChoice('last12Months') : undefined}
-            />
-          )}
-        </QueryView>
+        {preview.data ? (
+          <ReportBody
+            type={type}
+            preview={preview.data}
+            zone={site}
+            onWidenRange={canWidenRange ? () => setRangeChoice('last12Months') : undefined}
+          />
+        ) : (
+          <ReportPlaceholder />
+        )}
       </>
     );
   }

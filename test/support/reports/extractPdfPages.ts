@@ -1,7 +1,5 @@
 import PDFParser from 'pdf2json';
 
-const ERRORS_ONLY_VERBOSITY = 0;
-
 /** Returns the text of each page, with one space between the runs of text. */
 export function extractPdfPages(bytes: Uint8Array): Promise<string[]> {
   const parser = new PDFParser();
@@ -14,6 +12,6 @@ export function extractPdfPages(bytes: Uint8Array): Promise<string[]> {
         ),
       ),
     );
-    parser.parseBuffer(Buffer.from(bytes.slice().buffer), ERRORS_ONLY_VERBOSITY);
+    parser.parseBuffer(Buffer.from(bytes.slice().buffer));
   });
 }
