@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -15,32 +15,30 @@ export function SegmentTabs<Value extends string>({
   onChange,
 }: SegmentTabsProps<Value>) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
-      <View role="tablist" style={styles.tabs}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <AppPressable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, isSelected && styles.selected]}
-            >
-              <AppText variant="bodyLarge" color={isSelected ? 'text' : 'textSecondary'}>
-                {option.label}
-              </AppText>
-            </AppPressable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="tablist" style={styles.tabs}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <AppPressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <AppText variant="bodyLarge" color={isSelected ? 'text' : 'textSecondary'}>
+              {option.label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  tabs: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
+  // Wrapping keeps every tab visible on a narrow phone and with large text.
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
