@@ -1,4 +1,4 @@
-import { formatCalendarDate, getCatalogLineId, MINUTE_MS } from '@lidmark/domain';
+import { getCatalogLineId, MINUTE_MS } from '@lidmark/domain';
 import type { DemoKitchen } from './DemoKitchen';
 import { getProduct, type DemoProduct } from './products';
 
@@ -57,7 +57,7 @@ export function addPurchaseHistory(kitchen: DemoKitchen, products: DemoProduct[]
     const draws = Array.from({ length: random.drawInteger(5, 9) }, () =>
       random.drawElement(boughtProducts),
     );
-    const title = `Weekly order, ${formatCalendarDate(kitchen.getDate(daysAgo), 'd MMM')}`;
+    const title = weeksAgo % 3 === 0 ? 'Friday market' : 'Weekly order';
     const createdAt = kitchen.getInstant(daysAgo + 1, '16:30');
     const { lines } = createList(kitchen, title, [...new Set(draws)], createdAt);
     buyLines(kitchen, lines, kitchen.drawMorningInstant(daysAgo));

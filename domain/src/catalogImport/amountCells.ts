@@ -40,6 +40,7 @@ export const UNIT_BY_WORD = createVocabulary<Unit>({
 const EMPTY_VALUE_KEYS = ['', 'none', 'n/a', 'na'];
 const AMOUNT = /^([\d.,]+) ?([a-z]*)\.?$/i;
 const BOUNDARY_BETWEEN_AMOUNTS = /([a-z])[ ,]*(?:and )?(?=\d)/gi;
+const THOUSANDS_SPACE = /^([1-9]\d{0,2}) (?=\d{3}\b)/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 export interface NumberFormat {
@@ -54,7 +55,7 @@ export function isEmptyValue(text: string): boolean {
 
 /** Splits text such as `1,5 kg` into its number and its word. Returns `null` for other text. */
 function parseAmount(text: string, { isPointDecimal }: NumberFormat) {
-  const [, digits = '', word = ''] = AMOUNT.exec(text) ?? [];
+  const [, digits = '', word = ''] = AMOUNT.exec(text.replace(THOUSANDS_SPACE, '$1')) ?? [];
   const separator = GROUPED_NUMBER.exec(digits)?.[1];
   if (separator === ',' || (separator === '.' && !isPointDecimal)) {
     const asThousands = digits.replace(separator, '');

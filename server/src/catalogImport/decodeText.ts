@@ -6,7 +6,7 @@ export function decodeText(bytes: Uint8Array): Promise<string> {
   // The first accent can be on the last row, so `consumeSize` covers the whole file.
   const options = {
     defaultEncoding: 'windows-1252',
-    minConfidence: 0.9,
+    minConfidence: 0.99,
     consumeSize: bytes.length,
   };
   return text(new AutoDetectDecoderStream(options).end(bytes));

@@ -119,6 +119,8 @@ export function AllergenMatrixScreen() {
       <CatalogFilters search={search} hasCategories={isWide} />
       {isGridShown && itemCount > 0 && <MatrixHeader avoided={avoided} />}
       <GroupedList
+        // A new filter starts at the top, under the heading that names it.
+        key={`${avoided.join()}/${isSearching}`}
         sections={sections}
         getKey={getItemKey}
         renderItem={renderItem}

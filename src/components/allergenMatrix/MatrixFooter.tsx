@@ -24,7 +24,7 @@ export function MatrixFooter({ avoided, onChoose, onClear }: MatrixFooterProps) 
       </View>
       <View style={styles.row}>
         <Button
-          label={`Avoiding ${avoided.length > 2 ? `${avoided.length} allergens` : formatAllergens(avoided)}`}
+          label={`Avoiding ${avoided.length > 1 ? `${avoided.length} allergens` : formatAllergens(avoided)}`}
           onPress={onChoose}
           style={styles.fill}
         />

@@ -50,7 +50,9 @@ function MatrixCells({ item, avoided }: MatrixRowProps) {
     <View style={styles.cells}>
       {ALLERGENS.map((allergen) => (
         <View key={allergen} style={[styles.cell, avoided.includes(allergen) && styles.chosenCell]}>
-          {item.allergens.includes(allergen) && <View style={styles.mark} />}
+          {item.allergens.includes(allergen) && (
+            <View style={[styles.mark, avoided.includes(allergen) && styles.avoidedMark]} />
+          )}
         </View>
       ))}
     </View>
@@ -59,12 +61,15 @@ function MatrixCells({ item, avoided }: MatrixRowProps) {
 
 export function MatrixRow({ item, avoided }: MatrixRowProps) {
   const isWide = useIsWideLayout();
+  const hasAvoidedAllergen = item.allergens.some((allergen) => avoided.includes(allergen));
   return (
     <View accessible style={[styles.row, isWide && styles.wideRow]}>
       <View style={isWide ? styles.wideName : styles.name}>
         <AppText variant="bodyLarge">{item.name}</AppText>
         {item.allergens.length > 0 ? (
-          <AppText variant="captionStrong">{formatAllergens(item.allergens)}</AppText>
+          <AppText variant="captionStrong" color={hasAvoidedAllergen ? 'danger' : 'text'}>
+            {formatAllergens(item.allergens)}
+          </AppText>
         ) : (
           <AppText variant="caption" color="textSecondary">
             No allergens
@@ -137,4 +142,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
+  avoidedMark: { backgroundColor: colors.danger },
 });

@@ -18,7 +18,7 @@ export function DoneStep({ review: { added, changed, refused } }: { review: Impo
 
   return (
     <ScreenLayout
-      title="Import catalog"
+      title="Import and export"
       footer={
         batchCount > 0 ? (
           <Button label="Correct the labels" onPress={() => router.replace('/allergen-warnings')} />

@@ -45,13 +45,6 @@ function ReviewSummary({ review }: { review: ImportReview }) {
   const hasChanges = added.length + changed.length > 0;
   return (
     <>
-      {refused.length > 0 && (
-        <AlertBanner
-          tone="warning"
-          title={`${formatCount(refused.length, 'row')} won’t be imported`}
-          message="Correct the spreadsheet and choose it again, now or later."
-        />
-      )}
       {!hasChanges && refused.length === 0 && (
         <AlertBanner
           tone={unchanged.length > 0 ? 'success' : 'neutral'}
@@ -110,6 +103,11 @@ export function ReviewStep({ fileName, review, problem, onChooseFile, onApply }:
       footer={
         <>
           {problem && <AlertBanner {...problem} />}
+          {!problem && review.refused.length > 0 && (
+            <AppText variant="caption" color="danger" align="center">
+              {`${formatCount(review.refused.length, 'refused row')} won’t be imported`}
+            </AppText>
+          )}
           {itemCount > 0 ? (
             <Button label={`Import ${formatCount(itemCount, 'item')}`} onPress={onApply} />
           ) : (

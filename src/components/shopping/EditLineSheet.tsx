@@ -39,7 +39,7 @@ export function EditLineSheet({ listId, line, onClose }: EditLineSheetProps) {
   return (
     <>
       <FormSheet
-        isOpen
+        isOpen={!isRemoving}
         onClose={onClose}
         isDirty={formState.isDirty}
         title={line.name}

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 
+// Unlike push, navigate ignores the second tap of a double tap.
+
 export function openShoppingList(listId: string): void {
-  router.push(`/shopping/${listId}`);
+  router.navigate(`/shopping/${listId}`);
 }
 
 /** Receive stock starts at `lineId` and continues with the list's other bought lines. */
 export function openAddToStock(listId: string, lineId: string): void {
-  router.push({ pathname: '/receive', params: { listId, lineId } });
+  router.navigate({ pathname: '/receive', params: { listId, lineId } });
 }

@@ -1,0 +1,188 @@
+import { ALLERGEN_NAMES, ALLERGENS, LIMITS, parseCatalogCsv } from '@lidmark/domain';
+import Papa from 'papaparse';
+
+const HEADER = 'Name,Shelf life,Allergens,Storage,Unit';
+const ROW = 'Aioli,2 days,eggs,chilled,kg';
+const AIOLI = {
+  name: 'Aioli',
+  shelfLifeMinutes: 2880,
+  allergens: ['eggs'],
+  storage: 'chilled',
+  unit: 'kg',
+};
+
+/** Parses a one-row file in which `cells` replace or add to the cells of `ROW`. */
+function parseCells(cells: Record<string, string>, delimiter = ',') {
+  const row = {
+    Name: 'Aioli',
+    'Shelf life': '2 days',
+    Allergens: 'eggs',
+    Storage: 'chilled',
+    Unit: 'kg',
+    ...cells,
+  };
+  return parseCatalogCsv(Papa.unparse([row], { delimiter }));
+}
+
+function buildRefusal(rowNumber: number, cause: string) {
+  const error = expect.objectContaining({ rowNumber, message: expect.stringContaining(cause) });
+  return { items: [], errors: [error] };
+}
+
+describe('layout', () => {
+  test.each([
+    ['commas', `${HEADER}\n${ROW}`],
+    ['semicolons', `${HEADER}\r\n${ROW}\r\n`.replaceAll(',', ';')],
+    ['tabs', `${HEADER}\r${ROW}`.replaceAll(',', '\t')],
+    ['a byte order mark', `\uFEFF${HEADER}\n${ROW}`],
+    ['a title with commas', `Prep, sauces, 2027\n\n${`${HEADER}\n${ROW}`.replaceAll(',', ';')}`],
+    ['empty rows', `${HEADER}\n\n,,,,\n${ROW}\n \n`],
+    ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
+    ['row numbers without a heading', `,${HEADER}\n1,${ROW}`],
+    ['an unknown column', `${HEADER},Notes\n${ROW},Use fresh garlic`],
+    [
+      'another order and case',
+      ' UNIT ,item name,STORAGE,allergen,Shelf_Life\nkg, Aioli ,Fridge,EGG,48h',
+    ],
+    [
+      'a unit in the heading',
+      'name,Shelf life (days),allergens,storage,unit\nAioli,2,eggs,chilled,kg',
+    ],
+    ['field names', 'name,shelfLifeMinutes,allergens,storage,unit\nAioli,2880,eggs,chilled,kg'],
+  ])('reads a file with %s', (_description, text) => {
+    expect(parseCatalogCsv(text)).toEqual({ items: [AIOLI], errors: [] });
+  });
+
+  test('numbers rows as a spreadsheet does', () => {
+    const text = `sep=,\nTitle\n\n${HEADER}\n"Two\nlines",1 day,none,dry,kg\n\nSoup,1 day,,dry,kg`;
+    expect(parseCatalogCsv(text).errors).toMatchObject([{ rowNumber: 6, name: 'Soup' }]);
+  });
+
+  test.each([
+    ['no text', '', 1, 'empty'],
+    ['no header', ROW, 1, 'No row of column headings'],
+    ['a missing column', 'Title\nName,Shelf life,Storage,Unit', 2, 'lack “Allergens”'],
+    ['two columns for one field', `${HEADER},Product`, 1, '“Name” and “Product”'],
+    ['a second allergen column', `${HEADER},May contain\n${ROW},nuts`, 1, '“May contain”'],
+    ['an unclosed quote', `${HEADER}\n${ROW}\n"Soup,1 day,none,dry,kg\n${ROW}`, 3, 'quotation'],
+  ])('refuses a file with %s', (_description, text, rowNumber, cause) => {
+    expect(parseCatalogCsv(text)).toEqual(buildRefusal(rowNumber, cause));
+  });
+
+  test('refuses a file with too many rows', () => {
+    const text = `${HEADER}\n${`${ROW}\n`.repeat(LIMITS.catalogCsvRows + 1)}`;
+    expect(parseCatalogCsv(text)).toEqual(buildRefusal(10_002, 'more than 10,000'));
+  });
+
+  test('refuses a row whose unquoted comma pushed an allergen out of its cell', () => {
+    const text = 'Name,Shelf life,Storage,Unit,Allergens\nAioli,2 days,chilled,kg,eggs, mustard';
+    expect(parseCatalogCsv(text)).toEqual(buildRefusal(2, '“mustard” has no column heading'));
+  });
+
+  test('refuses every row of a repeated name', () => {
+    expect(parseCatalogCsv(`${HEADER}\n${ROW}\n${ROW.toUpperCase()}`)).toMatchObject({
+      items: [],
+      errors: [
+        { message: expect.stringMatching(/^Row 3/) },
+        { message: expect.stringMatching(/^Row 2/) },
+      ],
+    });
+  });
+
+  test('lists every fault of a row', () => {
+    const [error] = parseCells({ Storage: 'cellar', Unit: 'tub' }).errors;
+    expect(error?.message).toMatch(/^Storage: “cellar”.*\nUnit: “tub”/);
+  });
+});
+
+describe('allergens', () => {
+  test.each([
+    ['None', []],
+    ['dairy; Sulfites', ['milk', 'sulphites']],
+    ['Contains: soy and sesame seeds.', ['sesame', 'soya']],
+    ['Gluten (wheat, barley)\nTREE-NUTS', ['gluten', 'treeNuts']],
+    ['milk / lactose', ['milk']],
+  ])('reads %j', (text, expected) => {
+    expect(parseCells({ Allergens: text }).items[0]?.allergens).toEqual(expected);
+  });
+
+  test.each(ALLERGENS)('reads the legal name of %s', (allergen) => {
+    const { items } = parseCells({ Allergens: ALLERGEN_NAMES[allergen].legalName });
+    expect(items[0]?.allergens).toEqual([allergen]);
+  });
+
+  test.each([
+    ['', 'No allergens are given'],
+    ['-', 'No allergens are given'],
+    ['N/A', 'No allergens are given'],
+    ['milk, garlic', '“garlic” isn’t one of the 14'],
+    ['coconut milk', '“coconut milk” isn’t one of the 14'],
+    ['constructor', 'isn’t one of the 14'],
+    ['shellfish', 'crustaceans or molluscs'],
+    ['eggs, may contain nuts', 'isn’t definite'],
+    ['milk?', 'isn’t definite'],
+    ['no milk', 'says what is left out'],
+    ['gluten-free', 'says what is left out'],
+    ['none, milk', 'says what is left out'],
+  ])('refuses %j', (text, cause) => {
+    expect(parseCells({ Allergens: text })).toEqual(buildRefusal(2, cause));
+  });
+});
+
+describe('shelf life', () => {
+  test.each([
+    ['72h', 4320],
+    ['1,5 Days', 2160],
+    ['90 mins', 90],
+    ['2 weeks', 20_160],
+    ['6 months', 259_200],
+    ['1 day, 12 hours', 2160],
+  ])('reads %j', (text, minutes) => {
+    expect(parseCells({ 'Shelf life': text }).items[0]?.shelfLifeMinutes).toBe(minutes);
+  });
+
+  test.each([
+    ['3', 'has no unit'],
+    ['3m', 'isn’t clear'],
+    ['2-3 days', 'isn’t clear'],
+    ['3 days, 5 days', 'isn’t clear'],
+    ['0 days', 'at least 1 minute'],
+    ['6 years', '5 years or less'],
+    ['', 'empty'],
+  ])('refuses %j', (text, cause) => {
+    expect(parseCells({ 'Shelf life': text })).toEqual(buildRefusal(2, cause));
+  });
+});
+
+describe('low-stock threshold', () => {
+  test.each([
+    ['1,5', 1.5],
+    ['1.125', 1.125],
+    ['1\u202F500', 1500],
+    ['500 g', 0.5],
+    ['', null],
+    ['0', null],
+  ])('reads %j', (text, expected) => {
+    expect(parseCells({ Par: text }).items[0]?.lowStockThreshold).toBe(expected);
+  });
+
+  test.each([
+    ['1,250', ',', 'Write 1250 or 1,25'],
+    ['1.250', ';', 'Write 1250 or 1.25'],
+    ['2 litres', ',', 'doesn’t fit the item’s unit'],
+    ['-1', ',', 'isn’t a quantity'],
+  ])('refuses %j in a file with delimiter %j', (text, delimiter, cause) => {
+    expect(parseCells({ Par: text }, delimiter)).toEqual(buildRefusal(2, cause));
+  });
+});
+
+describe('name', () => {
+  test.each([
+    ['Cr\uFFFDme', 'can’t be read'],
+    ['#REF!', 'shows the error'],
+    ['x'.repeat(61), '60 characters or fewer'],
+    ['', 'empty'],
+  ])('refuses %j', (text, cause) => {
+    expect(parseCells({ Name: text })).toEqual(buildRefusal(2, cause));
+  });
+});
