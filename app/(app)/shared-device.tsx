@@ -74,7 +74,7 @@ export default function SharedDeviceScreen() {
         isOpen={isFirstPin || openSheet === 'changePin'}
         onClose={() => setOpenSheet(null)}
         title={isFirstPin ? 'Choose your PIN first' : 'Change my PIN'}
-        subtitle={isFirstPin ? 'It stops others working under your name.' : undefined}
+        subtitle={isFirstPin ? 'So nobody works as you.' : undefined}
       >
         <NewPinEntry onSaved={handlePinSaved} />
       </FormSheet>

@@ -16,7 +16,7 @@ test('stock received offline reaches a second device through the real server', a
   await secondDevice.goto(`/stock?${query}`);
   await secondDevice.getByRole('searchbox').fill('Double cream');
   const stockRow = secondDevice.getByRole('button', { name: /Double cream/ });
-  await expect(stockRow).toContainText(/\b\d(\.\d+)? L/);
+  await expect(stockRow.getByText('1 L', { exact: true })).toBeVisible();
   await openApp({ role: 'staff', path: '/receive', apiUrl: server.url });
   await page.evaluate(() => window.lidmark.services.network.setCondition('offline'));
 
@@ -30,7 +30,7 @@ test('stock received offline reaches a second device through the real server', a
   await page.evaluate(() => window.lidmark.services.network.setCondition('online'));
 
   await expect(page.getByText('All changes saved')).toBeVisible();
-  await expect(stockRow).toContainText(/70\d(\.\d+)? L/, { timeout: 20_000 });
+  await expect(stockRow).toContainText('701 L', { timeout: 20_000 });
   await secondDevice.close();
 });
 

@@ -1,9 +1,10 @@
 import { generateId, MINUTE_MS } from '@lidmark/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { DEMO_LOGINS, DEMO_SECOND_SITE_ID } from '../../../dev/demo/logins';
 import { DEMO_PINS, provisionSharedDevice } from '../../../dev/demo/sharedDevice';
 import {
   advanceTimers,
+  createTestBackend,
   fillField,
   flushUpdates,
   loadDeviceAs,
@@ -13,6 +14,7 @@ import {
   renderAppAs,
   runInApp,
 } from '../../support/app';
+import { buildCreateRecordIntent } from '../../support/domain/intents';
 import { dispatchIntents } from '../../support/sync/testDevice';
 
 async function enterPin(pin: string): Promise<void> {
@@ -122,6 +124,22 @@ test('the name picker says why a disabled user was signed out', async () => {
 
   expect(screen.getByText('Account disabled, contact your administrator')).toBeOnTheScreen();
   expect(screen.queryByText('Tom Ward')).toBeNull();
+});
+
+test('a person sees neither the rows nor the pending changes of a colleague’s site', async () => {
+  const backend = createTestBackend({ hasDemoData: true });
+  backend.server.updateUser(DEMO_LOGINS.manager.id, { siteIds: [DEMO_SECOND_SITE_ID] });
+  const app = await renderApp({ backend, prepareDevice: provisionSharedDevice });
+  const session = app.runtime.session.getState();
+  await runInApp(() => session.unlockDevice(DEMO_LOGINS.manager.id, DEMO_PINS.manager));
+  await runInApp(() => app.services.network.setCondition('offline'));
+  await runInApp(() => dispatchIntents(app.runtime, buildCreateRecordIntent()));
+
+  await pressButton(/^Switch user/);
+  await unlockAsStaff();
+
+  expect(screen.getByText('Harbour Street')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Offline' })).toBeOnTheScreen();
 });
 
 test('the option keeps the screen awake', async () => {
