@@ -4,7 +4,7 @@ import {
   type CatalogIndex,
   type CatalogItem,
 } from '@lidmark/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useRows } from './useRows';
 
 export interface CatalogSearch {
@@ -31,11 +31,10 @@ export function useCatalogSearch({ isArchived = false } = {}): CatalogSearch {
   // A category disappears with its last item, and its chip with it.
   const isCategoryOffered = !isArchived && index.categories.includes(chosenCategory ?? '');
   const category = isCategoryOffered ? chosenCategory : null;
-  // The typed character renders before the list does.
-  const deferredQuery = useDeferredValue(query);
+  // Not deferred: a list that caught up later could move another item under the user's finger.
   const results = useMemo(
-    () => searchCatalog(index, { query: deferredQuery, category, isArchived }),
-    [index, deferredQuery, category, isArchived],
+    () => searchCatalog(index, { query, category, isArchived }),
+    [index, query, category, isArchived],
   );
 
   function clearFilters() {
