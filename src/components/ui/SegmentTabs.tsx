@@ -26,9 +26,7 @@ export function SegmentTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <AppText variant="bodyLarge" color={isSelected ? 'text' : 'textSecondary'}>
-              {option.label}
-            </AppText>
+            <AppText color={isSelected ? 'text' : 'textSecondary'}>{option.label}</AppText>
           </AppPressable>
         );
       })}
