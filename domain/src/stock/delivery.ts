@@ -12,8 +12,9 @@ import {
 } from '../common';
 import type { MutationIntent } from '../mutations';
 import { getLineBatchId } from '../shopping/lines';
+import { listLinesToStock } from '../shopping/lists';
 import type { ShoppingLine, ShoppingList } from '../shopping/schema';
-import { isInCatalog, type StockRows } from './itemStock';
+import type { StockRows } from './itemStock';
 
 /** Leaves room in the record's note for the supplier's name and batch code. */
 export const deliveryNoteSchema = createTextSchema(LIMITS.noteLength - 200);
@@ -132,16 +133,17 @@ export interface ReceivableLine {
 
 /** Lists the bought catalog lines that are not in stock yet, starting at `firstLineId`. */
 export function listReceivableLines(
-  { lines }: ShoppingList,
+  list: ShoppingList,
   items: StockRows['items'],
   firstLineId?: string,
 ): ReceivableLine[] {
+  const lines = listLinesToStock(list);
   const firstIndex = Math.max(
     0,
     lines.findIndex(({ id }) => id === firstLineId),
   );
   return [...lines.slice(firstIndex), ...lines.slice(0, firstIndex)].flatMap((line) => {
     const item = line.itemId === null ? undefined : items.get(line.itemId);
-    return item && isInCatalog(item) && line.checked && line.batchId === null ? { line, item } : [];
+    return item ? { line, item } : [];
   });
 }

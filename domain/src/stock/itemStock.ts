@@ -28,7 +28,7 @@ export interface ItemStock {
   firstExpiresAt: number;
 }
 
-/** False for custom and archived items, which cannot be received and are never low. */
+/** False for custom and archived items, which are not offered for new stock and are never low. */
 export function isInCatalog(item: CatalogItem): boolean {
   return !item.custom && !item.archived;
 }

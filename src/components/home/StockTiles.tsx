@@ -1,4 +1,4 @@
-import type { StockStatusFilter, StockSummary } from '@lidmark/domain';
+import { listOpenShoppingLists, type StockStatusFilter, type StockSummary } from '@lidmark/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useRows } from '../../hooks/useRows';
@@ -10,10 +10,7 @@ function openStock(filter: StockStatusFilter): void {
 
 export function StockTiles({ itemCounts }: Pick<StockSummary, 'itemCounts'>) {
   const lists = useRows('shoppingLists');
-  const openListCount = useMemo(
-    () => [...lists.values()].filter(({ status, deleted }) => status === 'open' && !deleted).length,
-    [lists],
-  );
+  const openListCount = useMemo(() => listOpenShoppingLists(lists.values()).length, [lists]);
 
   return (
     <StatGrid>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listDeliveries, type AcceptedDelivery } from '@lidmark/domain';
+import { useNavigation } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +34,8 @@ interface ReceiveFormProps {
     line: NonNullable<AcceptedDelivery['shoppingLine']>;
     progressText: string;
     isLastLine: boolean;
+    /** False for the second half of a double tap, which would land on the next line's form. */
+    acceptSkipTap: () => boolean;
   };
   /** The caller mounts a new form. `carriedValues` is absent when a line was skipped. */
   onNext: (carriedValues?: Partial<ReceiveFormValues>) => void;
@@ -40,6 +43,7 @@ interface ReceiveFormProps {
 
 export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProps) {
   const { replica } = useAppRuntime();
+  const navigation = useNavigation();
   const today = useToday();
   const schema = useMemo(() => createReceiveSchema(today), [today]);
   const form = useForm({
@@ -57,7 +61,8 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
 
   function leaveForm() {
     allowLeaving();
-    navigateBack();
+    // The user may have left already, while the save waited for the printer.
+    if (navigation.isFocused()) navigateBack();
   }
 
   function submitForm(afterSave: 'leave' | 'next') {
@@ -77,6 +82,12 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
     else onNext();
   }
 
+  function handleSkip() {
+    if (!shopping?.acceptSkipTap()) return;
+    if (isDirty) setIsConfirmingSkip(true);
+    else skipLine();
+  }
+
   const hasNextLine = shopping !== undefined && !shopping.isLastLine;
   const saveLabel = isRejected ? 'Save rejection' : 'Add to stock';
 
@@ -85,14 +96,7 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
       title="Receive stock"
       subtitle={shopping?.progressText}
       headerAction={
-        shopping && (
-          <Button
-            label="Skip"
-            variant="text"
-            isCompact
-            onPress={isDirty ? () => setIsConfirmingSkip(true) : skipLine}
-          />
-        )
+        shopping && <Button label="Skip" variant="text" isCompact onPress={handleSkip} />
       }
       footer={
         <View style={styles.actions}>

@@ -1,5 +1,6 @@
 import { listReceivableLines } from '@lidmark/domain';
 import { useState } from 'react';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRow, useRows } from '../../hooks/useRows';
 import { EmptyView, navigateBack, ScreenLayout } from '../ui';
 import { buildItemValues } from './prefill';
@@ -15,6 +16,7 @@ export function ShoppingListReceiver({ listId, lineId }: { listId: string; lineI
   const [lines] = useState(pendingLines);
   const [index, setIndex] = useState(0);
   const [carriedValues, setCarriedValues] = useState<Partial<ReceiveFormValues>>({});
+  const acceptSkipTap = useDoubleTapGuard();
   const current = lines[index];
 
   if (!list || !current) {
@@ -56,6 +58,7 @@ export function ShoppingListReceiver({ listId, lineId }: { listId: string; lineI
         line: { listId, lineId: line.id },
         progressText: `${index + 1} of ${lines.length} · ${list.title}`,
         isLastLine: nextIndex === -1,
+        acceptSkipTap,
       }}
       onNext={handleNext}
     />

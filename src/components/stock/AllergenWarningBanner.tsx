@@ -12,8 +12,8 @@ export function AllergenWarningBanner({ batchCount, itemId }: AllergenWarningBan
   if (batchCount === 0) return null;
   return (
     <DangerLink
-      title={`Allergen missing on ${formatBatchCount(batchCount)}`}
-      message="Tap to print corrected labels"
+      title="Allergen not on label"
+      message={`Relabel ${formatBatchCount(batchCount)} now`}
       onPress={() =>
         router.navigate(itemId ? `/allergen-warnings?itemId=${itemId}` : '/allergen-warnings')
       }

@@ -46,7 +46,7 @@ export const StockRow = memo(function StockRow({ stock, isSelected, onOpen }: St
           )}
           {mislabelledCount > 0 && (
             <AppText variant="captionStrong" color="danger">
-              {'\nAllergen missing from label'}
+              {'\nAllergen not on label'}
             </AppText>
           )}
         </>

@@ -86,7 +86,7 @@ test('the allergen warning opens the mislabelled batches', async () => {
     backend: createBackendWith({ items: [soup], batches: [batch] }),
   });
 
-  await pressButton(/Allergen missing on 1 batch/);
+  await pressButton(/Relabel 1 batch now/);
 
   expect(app.getPathname()).toBe('/allergen-warnings');
 });

@@ -261,6 +261,15 @@ describe('from a shopping list', () => {
     expect(await listServerRows(app, 'batches')).toMatchObject([{ itemId: flour.id }]);
   });
 
+  test('skips one line on a double tap', async () => {
+    await renderList(createLine(cream), createLine(flour), createLine(cream));
+
+    await pressButton('Skip');
+    await pressButton('Skip');
+
+    expect(screen.getByText('2 of 3 · Market')).toBeOnTheScreen();
+  });
+
   test('leaves the quantity blank when the unit of the line does not convert', async () => {
     await renderList(createLine(flour, { unit: 'each' }));
 
