@@ -16,7 +16,7 @@ test('imports a Windows-1252 file through the real server', async ({ page, openA
   await page.getByRole('button', { name: 'Import 1 item' }).click();
   await expect(page.getByText('1 item imported')).toBeVisible();
 
-  await page.getByRole('button', { name: /View catalog|Correct the labels/ }).click();
+  await page.getByRole('button', { name: 'View catalog' }).click();
   await page.getByRole('searchbox').fill('campagne');
 
   await expect(page.getByText('Pâté de campagne')).toBeVisible();

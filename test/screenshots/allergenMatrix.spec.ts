@@ -12,6 +12,7 @@ test('allergen matrix @main', async ({ page, openApp }) => {
   await captureScreen(page, 'matrix-filtered');
   await page.getByRole('searchbox').fill('ba');
   await expect(page.getByText('Contains milk or tree nuts')).toBeVisible();
+  await expect(page.getByText('Smoked bacon')).toBeVisible();
   await captureScreen(page, 'matrix-search');
 });
 

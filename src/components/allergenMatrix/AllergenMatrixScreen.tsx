@@ -6,7 +6,7 @@ import {
   type Allergen,
   type CatalogItem,
 } from '@lidmark/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { useToday } from '../../hooks/useNow';
@@ -72,7 +72,8 @@ export function AllergenMatrixScreen() {
   const search = useCatalogSearch();
   const [avoided, setAvoided] = useState<Allergen[]>([]);
   const [isChoosing, setIsChoosing] = useState(false);
-  const isSearching = search.query.trim() !== '';
+  // Deferred like `search.results`, so that both change in one render.
+  const isSearching = useDeferredValue(search.query).trim() !== '';
   const isGridShown = isWide || !isSearching;
 
   const sections = useMemo(

@@ -7,7 +7,11 @@ import { AlertBanner, Button, EmptyView, ScreenLayout, useAnnouncement } from '.
 export function DoneStep({ review: { added, changed, refused } }: { review: ImportReview }) {
   const batches = useRows('batches');
   const items = useRows('items');
-  const batchCount = useMemo(() => listMislabelledBatches(batches, items).length, [batches, items]);
+  const batchCount = useMemo(() => {
+    const changedItemIds = new Set(changed.map(({ itemId }) => itemId));
+    return listMislabelledBatches(batches, items).filter(({ itemId }) => changedItemIds.has(itemId))
+      .length;
+  }, [batches, items, changed]);
   const title = `${formatCount(added.length + changed.length, 'item')} imported`;
   const outcomes = [
     added.length > 0 && `${added.length} added`,
