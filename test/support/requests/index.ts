@@ -1,0 +1,5 @@
+export * from './exampleRequests';
+export * from './fieldPaths';
+export * from './readDatabaseState';
+export * from './sendRequest';
+export * from './siteFixture';
