@@ -4,12 +4,14 @@ import { LIMITS } from './limits';
 // Validation messages appear under form fields, so they use the user's words.
 
 const MIN_TIMESTAMP = Date.UTC(2000, 0, 1);
-const MAX_TIMESTAMP = Date.UTC(2100, 0, 1);
+// The last date, 2099-12-31, ends on the next UTC day at a site west of UTC.
+const MAX_TIMESTAMP = Date.UTC(2100, 0, 2);
 
 // PostgreSQL cannot store NUL or a lone surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
-export const idSchema = z.uuid().lowercase();
+// `abort` skips the refinements of the enclosing object, in which `deriveId` would throw.
+export const idSchema = z.uuid({ abort: true }).lowercase();
 
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().min(MIN_TIMESTAMP).max(MAX_TIMESTAMP);

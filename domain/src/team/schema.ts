@@ -6,7 +6,8 @@ const MAX_SITES_PER_MEMBER = 500;
 
 export const memberFieldsSchema = z.object({
   displayName: nameSchema,
-  email: emailSchema,
+  // Anonymisation needs its own address in that top-level domain to be free.
+  email: emailSchema.refine((email) => !email.endsWith('.invalid'), 'Enter a real e-mail address'),
   role: z.enum(ROLES),
   siteIds: z.array(idSchema).max(MAX_SITES_PER_MEMBER),
   permissions: z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length),
