@@ -68,6 +68,15 @@ describe('errors', () => {
     expect(logSerializers.err(error)).toMatchObject({ message: 'division by zero' });
     expect(JSON.stringify(logSerializers.err(error))).not.toContain('secret');
   });
+
+  test('logs a refused mail without its recipient', () => {
+    const error = new Error('550 5.1.1 <sam@lidmark.test>: Recipient address rejected');
+
+    expect(logSerializers.err(error).message).toBe(
+      '550 5.1.1 <[address]>: Recipient address rejected',
+    );
+    expect(logSerializers.err(error).stack).not.toContain('sam@lidmark.test');
+  });
 });
 
 test('the OpenAPI document describes every route', async () => {
