@@ -5,15 +5,12 @@ import swagger from '@fastify/swagger';
 import { DomainError, LIMITS } from '@lidmark/domain';
 import { sql } from 'drizzle-orm';
 import { fastify, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerConfig } from './config';
 import type { ServerDependencies } from './dependencies';
 import { handleError } from './http/errorHandler';
 import { logSerializers } from './http/logSerializers';
+import { transformRouteSchema } from './http/openApi';
 import { registerRoutes } from './http/registerRoutes';
 
 // Long enough for a photo upload on a weak connection.
@@ -59,7 +56,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
       info: { title: 'Lidmark API', version: '1.0.0' },
       components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: jsonSchemaTransform,
+    transform: transformRouteSchema,
   });
 
   server.get('/openapi.json', { schema: { hide: true } }, async () => server.swagger());

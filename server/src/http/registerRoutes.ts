@@ -28,8 +28,6 @@ function buildRouteSchema(name: RouteName, route: RouteDefinition): FastifySchem
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    ...(route.upload && { consumes: [route.upload.contentType] }),
-    ...(route.download && { produces: [route.download.contentType] }),
     response: { 200: route.response, '4xx': errorBodySchema },
   };
 }
