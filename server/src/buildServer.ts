@@ -61,11 +61,19 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
 
   server.get('/openapi.json', { schema: { hide: true } }, async () => server.swagger());
   // A load balancer polls these two routes, so they are not logged.
-  server.get('/health', { logLevel: 'silent' }, async () => ({ status: 'ok' }));
-  server.get('/ready', { logLevel: 'silent' }, async () => {
-    await database.execute(sql`select 1`);
-    return { status: 'ok' };
-  });
+  server.get(
+    '/health',
+    { logLevel: 'silent', schema: { summary: 'Check that the process runs' } },
+    async () => ({ status: 'ok' }),
+  );
+  server.get(
+    '/ready',
+    { logLevel: 'silent', schema: { summary: 'Check that the database answers' } },
+    async () => {
+      await database.execute(sql`select 1`);
+      return { status: 'ok' };
+    },
+  );
   registerRoutes(server, dependencies);
   return server;
 }
