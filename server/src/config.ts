@@ -43,6 +43,8 @@ export interface ServerConfig {
   smtp: { url: string; from: string; requiresTls: boolean };
   corsOrigins: string[];
   logLevel: z.infer<typeof environmentSchema>['LOG_LEVEL'];
+  /** Production always logs audit events, since a restore depends on them. */
+  auditLogLevel: ServerConfig['logLevel'];
   tls: { certificateFile: string; keyFile: string } | null;
   /** Addresses or CIDR ranges of the TLS proxies whose `X-Forwarded-For` header is trusted. */
   tlsProxyAddresses: string[];
@@ -75,6 +77,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     },
     corsOrigins: splitList(variables.CORS_ORIGINS),
     logLevel: variables.LOG_LEVEL,
+    auditLogLevel: variables.NODE_ENV === 'production' ? 'info' : variables.LOG_LEVEL,
     tls: certificateFile && keyFile ? { certificateFile, keyFile } : null,
     tlsProxyAddresses: splitList(variables.TLS_PROXY_ADDRESSES),
   };

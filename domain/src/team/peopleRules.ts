@@ -176,14 +176,17 @@ export function prepareAnonymisation(team: Team, userId: string) {
   if (before.deletionRequestedAt === null && before.status === 'active') {
     throw new DomainError('not_found', `Active user ${userId} has no pending deletion request`);
   }
-  const after: User = {
-    ...before,
+  return { before, after: toAnonymousUser(before) };
+}
+
+export function toAnonymousUser(user: User): User {
+  return {
+    ...user,
     displayName: ANONYMOUS_NAME,
     // The address must stay unique, and the top-level domain `invalid` never receives mail.
-    email: `${userId}@deleted.invalid`,
+    email: `${user.id}@deleted.invalid`,
     status: 'disabled',
     receivesCheckAlerts: false,
     deletionRequestedAt: null,
   };
-  return { before, after };
 }

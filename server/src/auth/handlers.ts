@@ -1,6 +1,7 @@
 import { DomainError, type authRoutes, type Credentials } from '@lidmark/domain';
 import { and, eq } from 'drizzle-orm';
 import { readAccount } from '../accounts/account';
+import { logAuditEvent } from '../audit/auditEvents';
 import { runTransaction } from '../database/database';
 import { users } from '../database/schema';
 import type { PublicContext, RouteHandlers } from '../http/routeTypes';
@@ -63,6 +64,7 @@ export const authHandlers: RouteHandlers<typeof authRoutes> = {
         keptSessionId: sessionId,
       }),
     );
+    logAuditEvent(context, { type: 'passwordChanged', userId: user.id });
     return readAccount(context, user);
   },
 

@@ -1,6 +1,7 @@
 import { DomainError, MINUTE_MS, type ParsedRouteInput } from '@lidmark/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { readUsers } from '../accounts/users';
+import { logAuditEvent } from '../audit/auditEvents';
 import { runTransaction } from '../database/database';
 import { passwordResetCodes, users } from '../database/schema';
 import type { PublicContext } from '../http/routeTypes';
@@ -87,5 +88,6 @@ export async function resetPassword(
       now: context.now,
     }),
   );
+  logAuditEvent(context, { type: 'passwordChanged', userId: user.id });
   await clearPasswordAttempts(context, email);
 }

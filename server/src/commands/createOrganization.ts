@@ -2,11 +2,9 @@ import { parseArgs } from 'node:util';
 import { emailSchema, nameSchema, shortTextSchema, TEMPERATURE_UNITS } from '@lidmark/domain';
 import { z } from 'zod';
 import { createOrganization, type NewOrganization } from '../accounts/createOrganization';
-import { databaseUrlSchema } from '../config';
-import { connectDatabase } from '../database/database';
-import { migrateDatabase } from '../database/migrate';
 import { isTimezone } from '../sites/utcOffsets';
 import { exitWithError } from './exitWithError';
+import { runWithDatabase } from './runWithDatabase';
 
 const USAGE = `Usage: npm run create-organization -- --name NAME --site-name NAME --timezone ZONE
   --currency CODE --admin-name NAME --admin-email ADDRESS
@@ -45,13 +43,9 @@ function parseOptions(): NewOrganization {
 
 async function runCommand(): Promise<void> {
   const fields = parseOptions();
-  const databaseUrl = databaseUrlSchema.safeParse(process.env.DATABASE_URL).data;
-  if (!databaseUrl) throw new Error('DATABASE_URL must be a postgres:// address');
-
-  const database = connectDatabase(databaseUrl);
-  await migrateDatabase(database);
-  const { temporaryPassword } = await createOrganization(database, fields, Date.now());
-  await database.$client.end();
+  const { temporaryPassword } = await runWithDatabase((database) =>
+    createOrganization(database, fields, Date.now()),
+  );
   process.stdout.write(
     `Created ${fields.organization.name} with the site ${fields.site.name}.\n` +
       `Administrator: ${fields.administrator.email}\n` +

@@ -1,5 +1,6 @@
-import { prepareAnonymisation, type DeletionRequest } from '@lidmark/domain';
+import { prepareAnonymisation, type DeletionRequest, type User } from '@lidmark/domain';
 import { and, eq } from 'drizzle-orm';
+import { logAuditEvent } from '../audit/auditEvents';
 import type { Queryable } from '../database/database';
 import { deletionRequests, users } from '../database/schema';
 import type { UserContext } from '../http/routeTypes';
@@ -36,19 +37,28 @@ export function readDeletionRequests(
 }
 
 /** Only `users` holds names and addresses: every other table refers to a person by id. */
-export function anonymiseUser(context: UserContext, userId: string): Promise<void> {
-  const { now } = context;
-  return runWithLockedTeam(context, async (transaction, team) => {
-    await saveUser(transaction, prepareAnonymisation(team, userId), now);
-    await transaction
-      .update(users)
-      .set({ passwordHash: null, anonymisedAt: now })
-      .where(eq(users.id, userId));
-    // A disabled user may have made no request, and the deletion is recorded either way.
-    await insertDeletionRequest(transaction, userId, now);
-    await transaction
-      .update(deletionRequests)
-      .set({ status: 'done', completedAt: now })
-      .where(buildPendingCondition(userId));
-  });
+export async function saveAnonymisation(
+  transaction: Queryable,
+  update: { before: User; after: User },
+  now: number,
+): Promise<void> {
+  const userId = update.after.id;
+  await saveUser(transaction, update, now);
+  await transaction
+    .update(users)
+    .set({ passwordHash: null, anonymisedAt: now })
+    .where(eq(users.id, userId));
+  // A disabled user may have made no request, and the deletion is recorded either way.
+  await insertDeletionRequest(transaction, userId, now);
+  await transaction
+    .update(deletionRequests)
+    .set({ status: 'done', completedAt: now })
+    .where(buildPendingCondition(userId));
+}
+
+export async function anonymiseUser(context: UserContext, userId: string): Promise<void> {
+  await runWithLockedTeam(context, (transaction, team) =>
+    saveAnonymisation(transaction, prepareAnonymisation(team, userId), context.now),
+  );
+  logAuditEvent(context, { type: 'anonymised', userId });
 }

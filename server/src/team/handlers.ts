@@ -10,6 +10,7 @@ import {
 } from '@lidmark/domain';
 import { readAccount } from '../accounts/account';
 import { insertUser } from '../accounts/users';
+import { logAuditEvent, logUserUpdate } from '../audit/auditEvents';
 import { generateTemporaryPassword, hashPassword } from '../auth/passwords';
 import { replacePassword } from '../auth/replacePassword';
 import { clearPasswordAttempts } from '../auth/throttle';
@@ -50,12 +51,15 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
     return { member, temporaryPassword };
   },
 
-  updateTeamMember: ({ params, body }, context) =>
-    runWithLockedTeam(context, async (transaction, team) => {
+  async updateTeamMember({ params, body }, context) {
+    const savedUpdate = await runWithLockedTeam(context, async (transaction, team) => {
       const update = prepareMemberUpdate(team, params.userId, body);
       await saveUser(transaction, update, context.now);
-      return update.after;
-    }),
+      return update;
+    });
+    logUserUpdate(context, savedUpdate);
+    return savedUpdate.after;
+  },
 
   async resetMemberPassword({ params }, context) {
     const { temporaryPassword, passwordHash } = await createTemporaryPassword(context);
@@ -65,6 +69,7 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
       await replacePassword(transaction, { user, passwordHash, mustChangePassword: true, now });
       return { ...user, mustChangePassword: true };
     });
+    logAuditEvent(context, { type: 'passwordChanged', userId: member.id });
     await clearPasswordAttempts(context, member.email);
     return { member, temporaryPassword };
   },
