@@ -1,4 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "processed_mutations" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
