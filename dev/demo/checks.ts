@@ -1,6 +1,7 @@
 import {
   deriveId,
   getSiteSettings,
+  getWorkingDayRules,
   listOccurrences,
   MINUTE_MS,
   requireRow,
@@ -86,8 +87,7 @@ function listChecks(
   schedulesById: Map<string, DemoSchedule>,
   daysAgo: number,
 ): DemoCheck[] {
-  const { workingDayEnd } = getSiteSettings(kitchen.rows, kitchen.site.id);
-  const rules = { zone: kitchen.site, workingDayEnd };
+  const rules = getWorkingDayRules(getSiteSettings(kitchen.rows, kitchen.site.id), kitchen.site);
   return [...schedulesById].flatMap(([scheduleId, schedule]) =>
     listOccurrences(
       requireRow(kitchen, 'schedules', scheduleId),

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   getWorkingDate,
   getWorkingDayBounds,
+  getWorkingDayRules,
   HISTORY_WINDOW_MS,
   selectDayRecords,
   type DayLog,
@@ -19,8 +20,8 @@ import { useSite } from './useSession';
 
 export function useWorkingDayRules(): WorkingDayRules {
   const zone = useSite();
-  const { workingDayEnd } = useSiteSettings();
-  return useMemo(() => ({ zone, workingDayEnd }), [zone, workingDayEnd]);
+  const settings = useSiteSettings();
+  return useMemo(() => getWorkingDayRules(settings, zone), [settings, zone]);
 }
 
 /** The current working day as `YYYY-MM-DD`. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { compareByTimeAndId } from '../batches/foldEvents';
 import {
+  DAY_MS,
   deriveId,
   DomainError,
   idSchema,
@@ -17,12 +18,25 @@ import {
 } from '../mutations/defineMutation';
 import { assertFailHasNote } from '../records/limits';
 import type { CheckResult, SafetyRecord } from '../records/schema';
-import { COOLING_RULES } from '../sites/schema';
-import { judgeCooling } from './rules';
+import { COOLING_RULES, type CoolingRule } from '../sites/schema';
+import { getFinalCoolingLimit, judgeCooling } from './rules';
 import type { CoolingLog, CoolingReading } from './schema';
+
+/** How long after a change of rule an offline phone may still start a log under the old one. */
+const PREVIOUS_RULE_GRACE_MS = DAY_MS;
 
 export function getCoolingRecordId(logId: string): string {
   return deriveId(logId, 'record');
+}
+
+/** `knownRule` applies only when it was the site's rule, so a phone cannot choose an easier one. */
+function resolveCoolingRule(context: HandlerContext, knownRule?: CoolingRule): CoolingRule {
+  const { coolingRule, previousCoolingRule } = getSiteSettings(context.rows, context.siteId);
+  const isKnownRuleRecent =
+    previousCoolingRule !== null &&
+    previousCoolingRule.rule === knownRule &&
+    context.occurredAt < previousCoolingRule.replacedAt + PREVIOUS_RULE_GRACE_MS;
+  return isKnownRuleRecent ? previousCoolingRule.rule : coolingRule;
 }
 
 function createReading(context: HandlerContext, valueC: number, note: string): CoolingReading {
@@ -34,15 +48,16 @@ function createCoolingRecord(
   reading: CoolingReading,
   result: CheckResult,
 ): SafetyRecord {
+  const isOutOfTime = judgeCooling(log, reading.at) === 'fail';
   return {
     id: getCoolingRecordId(log.id),
     siteId: log.siteId,
     type: 'cooling',
     target: log.name,
     value: reading.valueC,
-    // The result depends on time too, so it cannot be expressed as temperature limits.
     minC: null,
-    maxC: null,
+    // Once the time has run out no temperature passes, in a correction either.
+    maxC: isOutOfTime ? null : getFinalCoolingLimit(log.rule),
     result,
     note: reading.note,
     photoId: null,
@@ -75,12 +90,16 @@ export const coolingMutations = {
     apply(context, { logId, batchId, name, valueC, knownRule }) {
       assertNewRow(context, 'coolingLogs', logId);
       if (batchId !== null) requireRow(context, 'batches', batchId);
+      const rule = resolveCoolingRule(context, knownRule);
+      if (valueC <= getFinalCoolingLimit(rule)) {
+        throw new DomainError('invalid_request', `valueC ${valueC} already meets rule ${rule}`);
+      }
       const log: CoolingLog = {
         id: logId,
         siteId: context.siteId,
         batchId,
         name,
-        rule: knownRule ?? getSiteSettings(context.rows, context.siteId).coolingRule,
+        rule,
         startedAt: context.occurredAt,
         readings: [createReading(context, valueC, '')],
         result: null,

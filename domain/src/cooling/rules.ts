@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '../common';
+import { formatShelfLife, MINUTE_MS } from '../common';
 import type { CheckResult } from '../records/schema';
-import type { CoolingRule } from '../sites/schema';
-import type { CoolingLog } from './schema';
+import { formatTemperatureLimit } from '../records/temperature';
+import type { CoolingRule, TemperatureUnit } from '../sites/schema';
+import type { CoolingLog, CoolingReading } from './schema';
 
 export interface CoolingTarget {
   maxC: number;
@@ -9,7 +10,7 @@ export interface CoolingTarget {
   withinMinutes: number;
 }
 
-export const COOLING_TARGETS: Record<CoolingRule, readonly CoolingTarget[]> = {
+const COOLING_TARGETS: Record<CoolingRule, readonly CoolingTarget[]> = {
   singleStage: [{ maxC: 8, withinMinutes: 90 }],
   twoStage: [
     { maxC: 21, withinMinutes: 120 },
@@ -17,12 +18,32 @@ export const COOLING_TARGETS: Record<CoolingRule, readonly CoolingTarget[]> = {
   ],
 };
 
-export function getCoolingDeadline(log: CoolingLog, target: CoolingTarget): number {
+/** The temperature that ends cooling. A log must start above it, or any later reading would pass. */
+export function getFinalCoolingLimit(rule: CoolingRule): number {
+  return Math.min(...COOLING_TARGETS[rule].map(({ maxC }) => maxC));
+}
+
+/** Formats as `21 °C within 2 hours, then 5 °C within 6 hours`. */
+export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): string {
+  return COOLING_TARGETS[rule]
+    .map(
+      ({ maxC, withinMinutes }) =>
+        `${formatTemperatureLimit(maxC, unit)} within ${formatShelfLife(withinMinutes)}`,
+    )
+    .join(', then ');
+}
+
+/** Rounds up, so that a reading that was seconds too late never shows as within the time. */
+export function countElapsedMinutes(log: CoolingLog, reading: CoolingReading): number {
+  return Math.ceil((reading.at - log.startedAt) / MINUTE_MS);
+}
+
+function getCoolingDeadline(log: CoolingLog, target: CoolingTarget): number {
   return log.startedAt + target.withinMinutes * MINUTE_MS;
 }
 
 /** Returns the first target that no reading met in time, or `undefined` when all are met. */
-export function findUnmetCoolingTarget(log: CoolingLog): CoolingTarget | undefined {
+function findUnmetCoolingTarget(log: CoolingLog): CoolingTarget | undefined {
   return COOLING_TARGETS[log.rule].find(
     (target) =>
       !log.readings.some(
@@ -57,8 +78,7 @@ export interface CoolingProgress {
 
 /** Returns `null` for a finished log. */
 export function getCoolingProgress(log: CoolingLog): CoolingProgress | null {
-  // A log that started cold has met every target, and still needs a reading to end it.
-  const target = findUnmetCoolingTarget(log) ?? COOLING_TARGETS[log.rule].at(-1);
+  const target = findUnmetCoolingTarget(log);
   if (log.result !== null || !target) return null;
   return { log, target, deadline: getCoolingDeadline(log, target) };
 }

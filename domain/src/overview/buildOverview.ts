@@ -2,7 +2,7 @@ import { addCalendarDays, DAY_MS, getWeekdayIndex } from '../common';
 import { listChecks, summarizeChecks } from '../records/checklist';
 import { resolveCorrections } from '../records/corrections';
 import type { CheckSchedule, SafetyRecord } from '../records/schema';
-import { getWorkingDate, getWorkingDayBounds } from '../records/workingDay';
+import { getWorkingDate, getWorkingDayBounds, getWorkingDayRules } from '../records/workingDay';
 import { createDefaultSiteSettings, type Site, type SiteSettings } from '../sites/schema';
 import type { SiteOverview, SiteStatus } from './routes';
 
@@ -34,7 +34,7 @@ function buildSiteStatus(source: OverviewSource, site: Site, now: number): SiteS
   const settings = source.siteSettings.find(isOfSite) ?? createDefaultSiteSettings(site.id);
   const schedules = source.schedules.filter(isOfSite);
   const records = source.records.filter(isOfSite);
-  const rules = { zone: site, workingDayEnd: settings.workingDayEnd };
+  const rules = getWorkingDayRules(settings, site);
   const toDate = getWorkingDate(now, rules);
   const fromDate = addCalendarDays(toDate, -getWeekdayIndex(toDate));
   const checks = summarizeChecks(

@@ -4,6 +4,7 @@ import type { SiteSettings } from '../sites/schema';
 import { resolveCorrections, type ResolvedRecord } from './corrections';
 import { getOccurrenceKey, listOccurrences, type CheckOccurrence } from './occurrences';
 import type { CheckSchedule, SafetyRecord } from './schema';
+import { getWorkingDayRules } from './workingDay';
 
 export type CheckStatus = 'upcoming' | 'due' | 'overdue' | 'done' | 'missed';
 
@@ -19,7 +20,7 @@ export interface ChecklistQuery {
   schedules: Iterable<CheckSchedule>;
   /** Must hold every record whose `scheduledAt` is in the range. Corrections have one too. */
   records: Iterable<SafetyRecord>;
-  settings: Pick<SiteSettings, 'workingDayEnd' | 'closedDates'>;
+  settings: Pick<SiteSettings, 'workingDayEnd' | 'earlierDayEnds' | 'closedDates'>;
   zone: SiteZone;
   /** Working days, both inclusive. */
   fromDate: string;
@@ -58,7 +59,7 @@ function compareChecks(left: Check, right: Check): number {
 /** Lists checks by time, then target. A closed day has only the checks that were done anyway. */
 export function listChecks(query: ChecklistQuery): Check[] {
   const { settings, zone, fromDate, toDate, now } = query;
-  const rules = { zone, workingDayEnd: settings.workingDayEnd };
+  const rules = getWorkingDayRules(settings, zone);
   const schedules = [...query.schedules];
   const closedDates = new Set(settings.closedDates);
   const recordsByKey = mapRecordsByOccurrence(query.records);

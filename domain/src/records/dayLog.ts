@@ -4,7 +4,7 @@ import { listChecks, type Check, type ChecklistQuery } from './checklist';
 import { getOriginalRecordId, resolveCorrections, type ResolvedRecord } from './corrections';
 import { CHECK_OPENS_BEFORE_MS } from './occurrences';
 import type { SafetyRecord } from './schema';
-import { getWorkingDayBounds, type WorkingDayRules } from './workingDay';
+import { getWorkingDayBounds, getWorkingDayRules, type WorkingDayRules } from './workingDay';
 
 /** Everything about one working day. Each observation is in `checks` or in `otherRecords`. */
 export interface DayLog {
@@ -44,7 +44,7 @@ type DayLogQuery = Omit<ChecklistQuery, 'fromDate' | 'toDate' | 'records'> & {
 /** Until the day ends, its checks include those of the next day that have already opened. */
 export function buildDayLog(query: DayLogQuery): DayLog {
   const { date, records, settings, zone, now } = query;
-  const rules = { zone, workingDayEnd: settings.workingDayEnd };
+  const rules = getWorkingDayRules(settings, zone);
   const { startsAt, endsAt } = getWorkingDayBounds(date, rules);
   const checks = listChecks({ ...query, fromDate: date, toDate: addCalendarDays(date, 1) }).filter(
     ({ workingDate, opensAt }) => workingDate === date || (opensAt <= now && now < endsAt),

@@ -1,5 +1,5 @@
 import { DomainError } from '../common';
-import type { CheckResult, CheckSchedule, ScheduleRevision } from './schema';
+import type { CheckResult, CheckSchedule, RecordType, ScheduleRevision } from './schema';
 
 export interface TemperatureLimits {
   minC: number | null;
@@ -27,6 +27,21 @@ export function judgeTemperature(
   return valueC >= (minC ?? -Infinity) && valueC <= (maxC ?? Infinity) ? 'pass' : 'fail';
 }
 
+/** Returns `null` when the author chooses the result. */
+export function judgeReading(
+  type: RecordType,
+  valueC: number | null,
+  limits: TemperatureLimits,
+): CheckResult | null {
+  if (valueC === null) return null;
+  // A cooling record has no limit when its time had run out, and then no temperature passes.
+  return judgeTemperature(valueC, limits) ?? (type === 'cooling' ? 'fail' : null);
+}
+
+export function isReadingRequired(type: RecordType): boolean {
+  return type === 'temperature' || type === 'cooling';
+}
+
 /** Returns the revision in force at `instant`, or `undefined` before the schedule existed. */
 export function findScheduleRevision(
   schedule: CheckSchedule,
@@ -35,11 +50,11 @@ export function findScheduleRevision(
   return schedule.revisions.filter((revision) => revision.effectiveFrom <= instant).at(-1);
 }
 
-/** Before the schedule existed, which a slow clock can claim, its first limits apply. */
-export function getScheduleLimits(schedule: CheckSchedule, instant: number): TemperatureLimits {
-  const { minC, maxC } =
-    findScheduleRevision(schedule, instant) ?? schedule.revisions[0] ?? NO_LIMITS;
-  return { minC, maxC };
+/** Before the schedule existed, which a slow clock can claim, its first revision applies. */
+export function getScheduleSubject(schedule: CheckSchedule, instant: number) {
+  const { target, minC, maxC } =
+    findScheduleRevision(schedule, instant) ?? schedule.revisions[0] ?? getLatestRevision(schedule);
+  return { type: schedule.type, target, minC, maxC };
 }
 
 export function getLatestRevision(schedule: CheckSchedule): ScheduleRevision {

@@ -3,7 +3,7 @@ import type { CheckSchedule, CheckType, ScheduleRevision } from './schema';
 import {
   getWorkingDate,
   getWorkingDayBounds,
-  toWorkingInstant,
+  listWorkingInstants,
   type WorkingDayRules,
 } from './workingDay';
 
@@ -39,8 +39,7 @@ function mapRevisionsByInstant(schedule: CheckSchedule, date: string, rules: Wor
   schedule.revisions.forEach((revision, index) => {
     if (revision.archived || !revision.weekdays.includes(weekdayIndex)) return;
     const effectiveUntil = schedule.revisions[index + 1]?.effectiveFrom ?? Infinity;
-    for (const timeOfDay of revision.timesOfDay) {
-      const instant = toWorkingInstant(date, timeOfDay, rules);
+    for (const instant of listWorkingInstants(date, revision.timesOfDay, rules)) {
       if (instant >= revision.effectiveFrom && instant < effectiveUntil) {
         revisionsByInstant.set(instant, revision);
       }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  compareKeys,
   DomainError,
   idSchema,
   nameSchema,
@@ -15,7 +16,16 @@ import {
   requireRow,
   type HandlerContext,
 } from '../mutations/defineMutation';
-import { assertFailHasNote, getScheduleLimits, judgeTemperature, NO_LIMITS } from './limits';
+import {
+  assertFailHasNote,
+  findScheduleRevision,
+  getScheduleSubject,
+  isReadingRequired,
+  judgeReading,
+  judgeTemperature,
+  NO_LIMITS,
+  type TemperatureLimits,
+} from './limits';
 import { isInsideCheckWindow } from './occurrences';
 import {
   CHECK_RESULTS,
@@ -24,6 +34,8 @@ import {
   type CheckSchedule,
   type SafetyRecord,
 } from './schema';
+import { listTargetSchedules } from './targets';
+import { getWorkingDayRules } from './workingDay';
 
 const LIMITS_CHANGED_NOTE = 'The limits were changed while this phone was offline.';
 
@@ -36,7 +48,10 @@ const observationSchema = z.object({
   photoId: idSchema.nullable(),
 });
 
-/** The rules that the author's phone showed. A manager may have changed them before the push. */
+/**
+ * The rules that the author's phone showed. A manager may have changed them before the push.
+ * They can save a record from rejection, but never decide its limits, result or check.
+ */
 const knownRulesSchema = z.object({ revisionId: idSchema, workingDayEnd: timeOfDaySchema });
 type KnownRules = z.infer<typeof knownRulesSchema>;
 
@@ -51,10 +66,10 @@ function createRecord(
   { recordId, value, result: chosenResult, note, photoId }: z.infer<typeof observationSchema>,
 ): SafetyRecord {
   assertNewRow(context, 'records', recordId);
-  if (subject.type === 'temperature' && value === null) {
-    throw new DomainError('invalid_request', 'A record of type temperature needs a value');
+  if (isReadingRequired(subject.type) && value === null) {
+    throw new DomainError('invalid_request', `A record of type ${subject.type} needs a value`);
   }
-  const result = (value === null ? null : judgeTemperature(value, subject)) ?? chosenResult;
+  const result = judgeReading(subject.type, value, subject) ?? chosenResult;
   assertFailHasNote(result, note);
   return {
     ...subject,
@@ -68,6 +83,14 @@ function createRecord(
     at: context.occurredAt,
     updatedAt: context.now,
   };
+}
+
+/** A reading of a scheduled target is judged by its limits even when the payload names no schedule. */
+function findTargetSchedule(context: HandlerContext, target: string): CheckSchedule | undefined {
+  const { rows, siteId, occurredAt } = context;
+  return listTargetSchedules(rows.schedules.values(), 'temperature', target)
+    .filter((schedule) => schedule.siteId === siteId && findScheduleRevision(schedule, occurredAt))
+    .sort((left, right) => compareKeys(left.id, right.id))[0];
 }
 
 /** Returns `schedule` without the revisions that came after the author's. */
@@ -86,14 +109,12 @@ function resolveScheduledAt(
   knownRules?: KnownRules,
 ): number | null {
   const { zone, occurredAt } = context;
-  const { workingDayEnd } = getSiteSettings(context.rows, context.siteId);
-  if (isInsideCheckWindow(schedule, scheduledAt, occurredAt, { zone, workingDayEnd })) {
-    return scheduledAt;
-  }
+  const rules = getWorkingDayRules(getSiteSettings(context.rows, context.siteId), zone);
+  if (isInsideCheckWindow(schedule, scheduledAt, occurredAt, rules)) return scheduledAt;
   const wasOpenForAuthor =
     knownRules &&
     isInsideCheckWindow(getKnownSchedule(schedule, knownRules), scheduledAt, occurredAt, {
-      zone,
+      ...rules,
       workingDayEnd: knownRules.workingDayEnd,
     });
   if (wasOpenForAuthor) return null;
@@ -105,14 +126,13 @@ function resolveScheduledAt(
 
 /** True when `value` fails the limits in force but not those that the author saw. */
 function isUnforeseenFail(
-  schedule: CheckSchedule,
-  value: number,
-  instant: number,
-  knownRules?: KnownRules,
+  value: number | null,
+  limits: TemperatureLimits,
+  knownLimits: TemperatureLimits,
 ): boolean {
-  const knownLimits = getScheduleLimits(getKnownSchedule(schedule, knownRules), instant);
   return (
-    judgeTemperature(value, getScheduleLimits(schedule, instant)) === 'fail' &&
+    value !== null &&
+    judgeTemperature(value, limits) === 'fail' &&
     judgeTemperature(value, knownLimits) !== 'fail'
   );
 }
@@ -137,26 +157,26 @@ export const recordMutations = {
       const { type, target, value, scheduleId, scheduledAt, batchId, knownRules } = payload;
       const { occurredAt } = context;
       if (batchId !== null) requireRow(context, 'batches', batchId);
-      const schedule = scheduleId === null ? null : requireRow(context, 'schedules', scheduleId);
+      const namedSchedule =
+        scheduleId === null ? undefined : requireRow(context, 'schedules', scheduleId);
+      const schedule =
+        namedSchedule ?? (type === 'temperature' ? findTargetSchedule(context, target) : undefined);
       const subject: RecordSubject = {
-        type: schedule?.type ?? type,
-        target,
-        ...(schedule ? getScheduleLimits(schedule, occurredAt) : NO_LIMITS),
-        scheduleId,
+        ...(schedule ? getScheduleSubject(schedule, occurredAt) : { type, target, ...NO_LIMITS }),
+        scheduleId: schedule?.id ?? null,
         scheduledAt:
-          schedule && scheduledAt !== null
-            ? resolveScheduledAt(context, schedule, scheduledAt, knownRules)
+          namedSchedule && scheduledAt !== null
+            ? resolveScheduledAt(context, namedSchedule, scheduledAt, knownRules)
             : null,
         batchId,
         correctsId: null,
         correctionReason: null,
       };
+      const knownLimits = namedSchedule
+        ? getScheduleSubject(getKnownSchedule(namedSchedule, knownRules), occurredAt)
+        : NO_LIMITS;
       // The author was never asked for a note, and refusing the record would lose the reading.
-      const needsDefaultNote =
-        payload.note === '' &&
-        schedule !== null &&
-        value !== null &&
-        isUnforeseenFail(schedule, value, occurredAt, knownRules);
+      const needsDefaultNote = payload.note === '' && isUnforeseenFail(value, subject, knownLimits);
       const note = needsDefaultNote ? LIMITS_CHANGED_NOTE : payload.note;
       return { records: [createRecord(context, subject, { ...payload, note })] };
     },

@@ -6,7 +6,7 @@ import {
   type ResolvedRecord,
 } from '../records/corrections';
 import type { RecordType, SafetyRecord } from '../records/schema';
-import { getWorkingDate, getWorkingDayBounds } from '../records/workingDay';
+import { getWorkingDate, getWorkingDayBounds, getWorkingDayRules } from '../records/workingDay';
 import type { DateRange } from './schema';
 import { toTimeSpan, type Pages, type ReportContext } from './source';
 
@@ -61,7 +61,7 @@ export interface CheckDay {
 
 async function readCheckPage(context: ReportContext, { from, to }: DateRange): Promise<CheckDay[]> {
   const { source, schedules, settings, site, now } = context;
-  const rules = { zone: site, workingDayEnd: settings.workingDayEnd };
+  const rules = getWorkingDayRules(settings, site);
   const records = await source.readScheduledRecords({
     startsAt: getWorkingDayBounds(from, rules).startsAt,
     // A clock change can move the last check of a working day past that day's end.
@@ -92,7 +92,7 @@ async function readCheckPage(context: ReportContext, { from, to }: DateRange): P
 /** Reads the checks of each working day in the range that has begun. */
 export async function* readCheckDays(context: ReportContext): Pages<CheckDay> {
   const { range, site, settings, now } = context;
-  const today = getWorkingDate(now, { zone: site, workingDayEnd: settings.workingDayEnd });
+  const today = getWorkingDate(now, getWorkingDayRules(settings, site));
   const lastDate = range.to < today ? range.to : today;
   for (let from = range.from; from <= lastDate; from = addCalendarDays(from, DAYS_PER_CHECK_PAGE)) {
     const pageEnd = addCalendarDays(from, DAYS_PER_CHECK_PAGE - 1);

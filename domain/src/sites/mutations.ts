@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertManager } from '../accounts/permissions';
 import { dateSchema } from '../common';
 import { defineMutation, getSiteSettings } from '../mutations/defineMutation';
+import { changeWorkingDayEnd, getWorkingDayRules } from '../records/workingDay';
 import { siteSettingsSchema } from './schema';
 
 export const siteMutations = {
@@ -10,9 +11,20 @@ export const siteMutations = {
       .pick({ datingMode: true, coolingRule: true, workingDayEnd: true })
       .partial(),
     listWrittenRows: (_payload, siteId) => [{ table: 'siteSettings', id: siteId }],
-    apply({ actor, rows, siteId, now }, changes) {
+    apply({ actor, rows, siteId, zone, occurredAt, now }, changes) {
       assertManager(actor);
-      return { siteSettings: [{ ...getSiteSettings(rows, siteId), ...changes, updatedAt: now }] };
+      const previous = getSiteSettings(rows, siteId);
+      const settings = { ...previous, ...changes, updatedAt: now };
+      const dayEnds = changeWorkingDayEnd(
+        getWorkingDayRules(previous, zone),
+        settings.workingDayEnd,
+        occurredAt,
+      );
+      const previousCoolingRule =
+        settings.coolingRule === previous.coolingRule
+          ? previous.previousCoolingRule
+          : { rule: previous.coolingRule, replacedAt: occurredAt };
+      return { siteSettings: [{ ...settings, ...dayEnds, previousCoolingRule }] };
     },
   }),
 

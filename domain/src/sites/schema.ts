@@ -44,7 +44,13 @@ export const siteSettingsSchema = z.object({
   siteId: idSchema,
   datingMode: z.enum(DATING_MODES),
   coolingRule: z.enum(COOLING_RULES),
+  /** Lets a phone that has not synced since the change start a log under the rule it shows. */
+  previousCoolingRule: z
+    .object({ rule: z.enum(COOLING_RULES), replacedAt: timestampSchema })
+    .nullable(),
   workingDayEnd: timeOfDaySchema,
+  /** Each applies up to and including `lastDate`, ascending, so a change never moves past days. */
+  earlierDayEnds: z.array(z.object({ lastDate: dateSchema, workingDayEnd: timeOfDaySchema })),
   /** Working days without checks, in ascending order. */
   closedDates: z.array(dateSchema),
   updatedAt: timestampSchema,
@@ -58,7 +64,9 @@ export function createDefaultSiteSettings(siteId: string): SiteSettings {
     siteId,
     datingMode: 'elapsed',
     coolingRule: 'singleStage',
+    previousCoolingRule: null,
     workingDayEnd: '04:00',
+    earlierDayEnds: [],
     closedDates: [],
     updatedAt: 0,
   };

@@ -36,6 +36,8 @@ export function createOutcomeCell(record: SafetyRecord, context: ReportContext):
 }
 
 export function createTargetCell(record: SafetyRecord, { site }: ReportContext): PdfText[] {
+  const typeName = REPORT_RECORD_TYPE_NAMES[record.type];
   const limits = formatTemperatureLimits(record, site.temperatureUnit);
-  return [{ text: record.target }, createCaption(limits || REPORT_RECORD_TYPE_NAMES[record.type])];
+  const caption = record.type === 'temperature' && limits !== '' ? limits : typeName;
+  return [{ text: record.target }, createCaption(caption)];
 }

@@ -34,7 +34,7 @@ function toRecordRow(
     fill: latest.result === 'fail' ? 'dangerTint' : undefined,
     cells: [
       getSiteTimeOfDay(original.scheduledAt ?? original.at, site),
-      original.target,
+      [{ text: original.target }, createCaption(latest.note)],
       formatTemperatureLimits(original, site.temperatureUnit),
       formatReading(latest, context),
       [createResultText(latest.result), createCaption(latest === original ? '' : 'Corrected')],

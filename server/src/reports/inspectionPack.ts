@@ -19,8 +19,8 @@ import {
   type PdfWriter,
 } from '../pdf/PdfWriter';
 import { buildScheduledCheckSection } from './inspectionChecks';
+import { buildCoolingSection } from './inspectionCooling';
 import {
-  buildCoolingSection,
   buildCorrectionSection,
   buildDeliveryCheckSection,
   buildDeliverySection,

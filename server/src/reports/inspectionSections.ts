@@ -1,16 +1,10 @@
 import {
-  COOLING_TARGETS,
   flatMapPages,
   formatQuantity,
-  formatShelfLife,
   formatSiteTime,
-  formatTemperature,
-  formatTemperatureLimit,
   getLatestRecord,
-  MINUTE_MS,
   readRecordEntries,
   toTimeSpan,
-  type CoolingLog,
   type Pages,
   type RecordEntry,
   type ReportContext,
@@ -21,7 +15,6 @@ import { readDeliveries } from './batchEntries';
 import {
   createCaption,
   createOutcomeCell,
-  createResultText,
   createTargetCell,
   createTimeCell,
 } from './inspectionCells';
@@ -34,7 +27,7 @@ export interface InspectionSection {
   rows: Pages<PdfRow | string>;
 }
 
-function listRecordColumns(targetHeading: string, noteHeading: string): PdfColumn[] {
+export function listRecordColumns(targetHeading: string, noteHeading: string): PdfColumn[] {
   return [
     { heading: 'When', width: 68 },
     { heading: targetHeading, width: 125 },
@@ -127,44 +120,6 @@ export function buildCorrectionSection(context: ReportContext): InspectionSectio
       { heading: 'Reason', width: 160 },
     ],
     rows: flatMapPages(readRecordEntries(context), (entry) => listCorrectionRows(entry, context)),
-  };
-}
-
-function toCoolingRow(log: CoolingLog, context: ReportContext): PdfRow {
-  const unit = context.site.temperatureUnit;
-  const ruleTexts = COOLING_TARGETS[log.rule].map(
-    ({ maxC, withinMinutes }) =>
-      `${formatTemperatureLimit(maxC, unit)} within ${formatShelfLife(withinMinutes)}`,
-  );
-  const readingTexts = log.readings.flatMap(({ at, valueC, note }, index) => {
-    const minuteCount = Math.round((at - log.startedAt) / MINUTE_MS);
-    const timeText = index === 0 ? 'at the start' : `after ${minuteCount} min`;
-    return [{ text: `${formatTemperature(valueC, unit)} ${timeText}` }, createCaption(note)];
-  });
-  const userIds = [...new Set(log.readings.map(({ userId }) => userId))];
-  return {
-    fill: log.result === null ? 'warningTint' : undefined,
-    cells: [
-      createTimeCell(log.startedAt, context),
-      [{ text: log.name }, ...ruleTexts.map(createCaption)],
-      [
-        log.result === null
-          ? { text: 'Not finished', style: 'strong', color: 'warning' }
-          : createResultText(log.result),
-      ],
-      readingTexts,
-      userIds.map((userId) => ({ text: context.getPersonName(userId) })),
-    ],
-  };
-}
-
-export function buildCoolingSection(context: ReportContext): InspectionSection {
-  const logs = context.source.readCoolingLogs(toTimeSpan(context.range, context.site));
-  return {
-    title: 'Cooling',
-    description: 'Hot food that was cooled for storage, with every reading.',
-    columns: listRecordColumns('Food', 'Readings'),
-    rows: flatMapPages(logs, (log) => [toCoolingRow(log, context)]),
   };
 }
 

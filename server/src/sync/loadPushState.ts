@@ -12,7 +12,7 @@ import {
 } from '@lidmark/domain';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { definePlaceholder, prepareStatement } from '../database/database';
-import { batches, processedMutations } from '../database/schema';
+import { batches, processedMutations, schedules } from '../database/schema';
 import { buildRowListsJson, readRows } from './readRows';
 import { SYNCED_TABLES } from './syncedTables';
 import type { LockedWrite } from './versionLock';
@@ -93,6 +93,16 @@ async function loadOpenBatches(write: LockedWrite, rows: RowMaps, mutations: Mut
   putRows(rows, { batches: await readRows(write.transaction, 'batches', { where }) });
 }
 
+/** A reading that names no schedule takes its limits from the schedule of the same target. */
+async function loadSiteSchedules(write: LockedWrite, rows: RowMaps, mutations: Mutation[]) {
+  const siteIds = mutations.flatMap(({ type, payload, siteId }) =>
+    type === 'record.create' && payload.scheduleId === null ? [siteId] : [],
+  );
+  if (siteIds.length === 0) return;
+  const where = and(eq(schedules.orgId, write.orgId), inArray(schedules.siteId, siteIds));
+  putRows(rows, { schedules: await readRows(write.transaction, 'schedules', { where }) });
+}
+
 export async function loadPushState(
   write: LockedWrite,
   userId: string,
@@ -114,6 +124,7 @@ export async function loadPushState(
   putRows(rows, state.rows);
   await loadLinkedRows(write, rows, state.rows);
   await loadOpenBatches(write, rows, mutations);
+  await loadSiteSchedules(write, rows, mutations);
   return {
     rows,
     storedResults: new Map(

@@ -1,8 +1,13 @@
-import { formatTemperature, getSiteTimeOfDay, MINUTE_MS, type CoolingLog } from '@lidmark/domain';
+import {
+  countElapsedMinutes,
+  describeCoolingRule,
+  formatTemperature,
+  getSiteTimeOfDay,
+  type CoolingLog,
+} from '@lidmark/domain';
 import { usePersonNames, useSite } from '../../hooks/useSession';
 import { joinDetails } from '../records/recordText';
 import { AppText, ListGroup, ListItem, SectionHeader } from '../ui';
-import { describeCoolingRule } from './coolingText';
 
 export function CoolingReadings({ log }: { log: CoolingLog }) {
   const site = useSite();
@@ -11,16 +16,18 @@ export function CoolingReadings({ log }: { log: CoolingLog }) {
     <>
       <SectionHeader title="Readings" />
       <ListGroup>
-        {log.readings.map(({ id, valueC, at, userId, note }, index) => (
+        {log.readings.map((reading, index) => (
           <ListItem
-            key={id}
-            title={
-              index === 0 ? 'Start' : `After ${Math.floor((at - log.startedAt) / MINUTE_MS)} min`
-            }
-            subtitle={joinDetails(getSiteTimeOfDay(at, site), getPersonName(userId), note)}
+            key={reading.id}
+            title={index === 0 ? 'Start' : `After ${countElapsedMinutes(log, reading)} min`}
+            subtitle={joinDetails(
+              getSiteTimeOfDay(reading.at, site),
+              getPersonName(reading.userId),
+              reading.note,
+            )}
             trailing={
               <AppText variant="subheading">
-                {formatTemperature(valueC, site.temperatureUnit)}
+                {formatTemperature(reading.valueC, site.temperatureUnit)}
               </AppText>
             }
           />

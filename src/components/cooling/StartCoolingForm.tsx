@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  COOLING_TARGETS,
+  describeCoolingRule,
   describeInvalidTemperature,
   formatTemperatureLimit,
   generateId,
+  getFinalCoolingLimit,
   nameSchema,
   parseTemperature,
   type Batch,
@@ -22,11 +23,10 @@ import { showToast } from '../../utils/showToast';
 import { TemperatureKeypad } from '../records/TemperatureKeypad';
 import { TemperatureReadout } from '../records/TemperatureReadout';
 import { AppText, Button, FormTextField, ScreenLayout, useUnsavedChangesGuard } from '../ui';
-import { describeCoolingRule } from './coolingText';
 
 function createFormSchema(rule: CoolingRule, unit: TemperatureUnit) {
   // A start at the final target, usually a slip such as 7.5 for 75, would pass any later reading.
-  const finalTargetC = Math.min(...COOLING_TARGETS[rule].map(({ maxC }) => maxC));
+  const finalTargetC = getFinalCoolingLimit(rule);
   return z.object({
     name: nameSchema,
     valueC: z.string().transform((text, context) => {

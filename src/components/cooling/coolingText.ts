@@ -1,6 +1,4 @@
 import {
-  COOLING_TARGETS,
-  formatShelfLife,
   formatTemperatureLimit,
   getSiteTimeOfDay,
   isCoolingOverdue,
@@ -8,7 +6,6 @@ import {
   type CoolingProgress,
   type CoolingRule,
   type Site,
-  type TemperatureUnit,
 } from '@lidmark/domain';
 import { formatDuration } from '../../utils/formatTime';
 
@@ -16,16 +13,6 @@ export const COOLING_RULE_NAMES: Record<CoolingRule, string> = {
   singleStage: 'One stage',
   twoStage: 'Two stages',
 };
-
-/** Formats as `21 °C within 2 hours, then 5 °C within 6 hours`. */
-export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): string {
-  return COOLING_TARGETS[rule]
-    .map(
-      ({ maxC, withinMinutes }) =>
-        `${formatTemperatureLimit(maxC, unit)} within ${formatShelfLife(withinMinutes)}`,
-    )
-    .join(', then ');
-}
 
 /** Formats as `8 °C by 11:47`. */
 export function describeCoolingTarget({ target, deadline }: CoolingProgress, site: Site): string {

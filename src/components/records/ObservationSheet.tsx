@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  describeExceededLimit,
-  judgeTemperature,
+  isReadingRequired,
+  judgeReading,
   parseTemperature,
   toTemperatureText,
   type RecordType,
@@ -16,12 +16,8 @@ import { useSite } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { Button, FormSheet, IconButton } from '../ui';
 import { ObservationDetails } from './ObservationDetails';
-import {
-  createObservationSchema,
-  isReadingRequired,
-  type ObservationOutput,
-} from './observationForm';
-import { getResultBadge, joinDetails, type Badge } from './recordText';
+import { createObservationSchema, type ObservationOutput } from './observationForm';
+import { getReadingBadge, type Badge } from './recordText';
 import { TemperatureGauge } from './TemperatureGauge';
 import { TemperatureKeypad } from './TemperatureKeypad';
 import { TemperatureReadout } from './TemperatureReadout';
@@ -59,7 +55,7 @@ export function ObservationSheet(props: ObservationSheetProps) {
   });
   const { field: valueField, fieldState } = useController({ control, name: 'valueText' });
   const valueC = parseTemperature(valueField.value, unit);
-  const computedResult = valueC === null ? null : judgeTemperature(valueC, limits);
+  const computedResult = judgeReading(type, valueC, limits);
   const needsDetails = valueC !== null && (computedResult !== 'pass' || rules.isCorrection);
 
   function getVerdict(): Badge {
@@ -67,11 +63,7 @@ export function ObservationSheet(props: ObservationSheetProps) {
       return { label: fieldState.error.message, tone: 'danger' };
     }
     if (valueC === null || computedResult === null) return { label: hint, tone: 'neutral' };
-    const badge = getResultBadge(type, computedResult);
-    return {
-      ...badge,
-      label: joinDetails(badge.label, describeExceededLimit(valueC, limits, unit)),
-    };
+    return getReadingBadge({ ...limits, type, result: computedResult }, valueC, unit);
   }
 
   async function saveObservation(observation: ObservationOutput) {

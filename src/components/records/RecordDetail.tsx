@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  describeExceededLimit,
   formatTemperature,
   formatTemperatureLimits,
   getCoolingRecordId,
@@ -19,7 +18,7 @@ import { openBatch } from '../batch/BatchRow';
 import { CoolingReadings } from '../cooling/CoolingReadings';
 import { AppText, Card, ListGroup, ListItem, SectionHeader, StatusBadge } from '../ui';
 import { RecordPhoto } from './RecordPhoto';
-import { getResultBadge, joinDetails, RECORD_TYPE_TEXT } from './recordText';
+import { getReadingBadge, getResultBadge, joinDetails, RECORD_TYPE_TEXT } from './recordText';
 import { TemperatureChart } from './TemperatureChart';
 import { TemperatureGauge } from './TemperatureGauge';
 
@@ -29,7 +28,6 @@ function ResultCard({ record }: { record: SafetyRecord }) {
   const unit = useSite().temperatureUnit;
   const { type, value, result, note } = record;
   const badge = getResultBadge(type, result);
-  const exceededLimit = value !== null && describeExceededLimit(value, record, unit);
   const color = result === 'fail' ? 'danger' : 'text';
   return (
     <Card>
@@ -41,9 +39,7 @@ function ResultCard({ record }: { record: SafetyRecord }) {
         >
           {value === null ? badge.label : formatTemperature(value, unit)}
         </AppText>
-        {value !== null && (
-          <StatusBadge {...badge} label={joinDetails(badge.label, exceededLimit)} />
-        )}
+        {value !== null && <StatusBadge {...getReadingBadge(record, value, unit)} />}
       </View>
       {value !== null && <TemperatureGauge valueC={value} limits={record} />}
       {note !== '' && (

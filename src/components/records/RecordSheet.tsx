@@ -1,7 +1,7 @@
 import {
   formatTemperature,
   formatTemperatureLimits,
-  getScheduleLimits,
+  getScheduleSubject,
   getSiteTimeOfDay,
   NO_LIMITS,
 } from '@lidmark/domain';
@@ -27,7 +27,7 @@ export function RecordSheet({ subject, onSaved, onClose }: RecordSheetProps) {
   const services = useServices();
   const { createRecord } = useSaveRecord();
   const schedule = useRow('schedules', scheduleId);
-  const limits = schedule ? getScheduleLimits(schedule, services.getCurrentTime()) : NO_LIMITS;
+  const limits = schedule ? getScheduleSubject(schedule, services.getCurrentTime()) : NO_LIMITS;
   const hint = joinDetails(
     scheduledAt === null ? 'Extra check' : `Due ${getSiteTimeOfDay(scheduledAt, site)}`,
     formatTemperatureLimits(limits, site.temperatureUnit),

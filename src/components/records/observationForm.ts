@@ -2,7 +2,8 @@ import {
   CHECK_RESULTS,
   correctionReasonSchema,
   describeInvalidTemperature,
-  judgeTemperature,
+  isReadingRequired,
+  judgeReading,
   noteSchema,
   parseTemperature,
   type RecordType,
@@ -18,10 +19,6 @@ export interface ObservationRules {
   limits: TemperatureLimits;
   unit: TemperatureUnit;
   isCorrection: boolean;
-}
-
-export function isReadingRequired(type: RecordType): boolean {
-  return type === 'temperature' || type === 'cooling';
 }
 
 export function createObservationSchema({ type, limits, unit, isCorrection }: ObservationRules) {
@@ -43,7 +40,7 @@ export function createObservationSchema({ type, limits, unit, isCorrection }: Ob
       if (value === null && isReadingRequired(type)) {
         return rejectField('valueText', describeInvalidTemperature(valueText, unit));
       }
-      const result = (value === null ? null : judgeTemperature(value, limits)) ?? chosenResult;
+      const result = judgeReading(type, value, limits) ?? chosenResult;
       if (result === null) return rejectField('chosenResult', 'Choose the result');
       if (result === 'fail' && fields.note === '')
         return rejectField('note', NOTE_REQUIRED_MESSAGE);

@@ -1,12 +1,15 @@
 import {
   addCalendarDays,
+  describeExceededLimit,
   formatCalendarDate,
   formatTemperatureLimits,
   getSiteTimeOfDay,
   type Check,
   type CheckResult,
   type RecordType,
+  type SafetyRecord,
   type Site,
+  type TemperatureUnit,
 } from '@lidmark/domain';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
@@ -63,6 +66,18 @@ export function getResultBadge(type: RecordType, result: CheckResult): Badge {
   return result === 'pass'
     ? { label, tone: 'success', icon: 'checkmark' }
     : { label, tone: 'danger', icon: 'close' };
+}
+
+/** The result with the cause of a fail: `Fail · above 5 °C`. */
+export function getReadingBadge(
+  record: Pick<SafetyRecord, 'type' | 'result' | 'minC' | 'maxC'>,
+  valueC: number,
+  unit: TemperatureUnit,
+): Badge {
+  const badge = getResultBadge(record.type, record.result);
+  const isOutOfTime = record.type === 'cooling' && record.maxC === null;
+  const cause = isOutOfTime ? 'out of time' : describeExceededLimit(valueC, record, unit);
+  return { ...badge, label: joinDetails(badge.label, cause) };
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -1,4 +1,10 @@
-import { generateId, MINUTE_MS, type CoolingRule } from '@lidmark/domain';
+import {
+  generateId,
+  getCoolingRecordId,
+  HOUR_MS,
+  MINUTE_MS,
+  type CoolingRule,
+} from '@lidmark/domain';
 import { TEST_NOW, TestKitchen } from '../../support/domain';
 
 const logId = generateId();
@@ -80,3 +86,64 @@ test('writes one safety record, which a later reading does not change', () => {
     { type: 'cooling', result: 'pass', value: 7 },
   ]);
 });
+
+describe('cooling.start', () => {
+  function attemptStart(valueC: number, knownRule: CoolingRule) {
+    const payload = { logId, batchId: null, name: 'Rice', valueC, knownRule };
+    return kitchen.attemptIntent({ type: 'cooling.start', payload });
+  }
+
+  beforeEach(() => {
+    kitchen = new TestKitchen();
+  });
+
+  test('ignores a knownRule that the site never had', () => {
+    attemptStart(75, 'twoStage');
+
+    expect(kitchen.getRow('coolingLogs', logId).rule).toBe('singleStage');
+  });
+
+  test.each([
+    [23, 'singleStage'],
+    [24, 'twoStage'],
+  ])('with a knownRule that was replaced %d hours earlier, uses rule %s', (hourCount, expected) => {
+    kitchen.applyIntent({ type: 'site.updateSettings', payload: { coolingRule: 'twoStage' } });
+    kitchen.now += hourCount * HOUR_MS;
+
+    attemptStart(75, 'singleStage');
+
+    expect(kitchen.getRow('coolingLogs', logId).rule).toBe(expected);
+  });
+
+  test('rejects a first temperature that already meets the rule', () => {
+    expect(attemptStart(8, 'singleStage')).toBe('invalid_request');
+  });
+});
+
+test.each([
+  [60, 5, 50, 'fail'],
+  [60, 50, 5, 'pass'],
+  [100, 50, 5, 'fail'],
+])(
+  'a final reading after %d minutes, corrected from %d to %d °C, is a %s whatever the payload says',
+  (minute, valueC, correctedValueC, expected) => {
+    startCooling('singleStage');
+    attemptReading(minute, valueC, { isFinal: true });
+    const recordId = generateId();
+
+    kitchen.applyIntent({
+      type: 'record.correct',
+      payload: {
+        recordId,
+        correctsId: getCoolingRecordId(logId),
+        correctionReason: 'Typing error',
+        value: correctedValueC,
+        result: expected === 'pass' ? 'fail' : 'pass',
+        note: 'Checked',
+        photoId: null,
+      },
+    });
+
+    expect(kitchen.getRow('records', recordId).result).toBe(expected);
+  },
+);

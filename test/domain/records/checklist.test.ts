@@ -5,6 +5,7 @@ import {
   generateId,
   getSiteTimeOfDay,
   getWorkingDate,
+  getWorkingDayRules,
   selectDayRecords,
   summarizeChecks,
 } from '@lidmark/domain';
@@ -17,7 +18,7 @@ function listTimes(kitchen: ScheduledKitchen, date = MONDAY): string[] {
 
 function readDayLog(kitchen: ScheduledKitchen, date = MONDAY) {
   const query = kitchen.buildChecklistQuery();
-  const rules = { zone: query.zone, workingDayEnd: query.settings.workingDayEnd };
+  const rules = getWorkingDayRules(query.settings, query.zone);
   return buildDayLog({ ...query, records: selectDayRecords(query.records, date, rules), date });
 }
 
@@ -40,8 +41,9 @@ test.each([
 ])('with workingDayEnd %s, Tuesday %s is in working day %s', (workingDayEnd, time, expected) => {
   const kitchen = new ScheduledKitchen();
   const instant = kitchen.getInstant(time, TUESDAY);
+  const rules = { zone: kitchen.zone, workingDayEnd, earlierDayEnds: [] };
 
-  expect(getWorkingDate(instant, { zone: kitchen.zone, workingDayEnd })).toBe(expected);
+  expect(getWorkingDate(instant, rules)).toBe(expected);
 });
 
 describe('status', () => {
@@ -177,16 +179,14 @@ describe('buildDayLog', () => {
     expect(readDayLog(kitchen).otherRecords).toMatchObject([{ original: { id: secondId } }]);
   });
 
-  test('keeps a record whose check disappears when the end of the working day moves', () => {
-    const kitchen = new ScheduledKitchen({ timesOfDay: ['01:30'], weekdays: [0] });
-    kitchen.setTime('01:30', TUESDAY);
-    const recordId = kitchen.logCheck('01:30', { scheduledAt: kitchen.now });
+  test('keeps a record whose check an edit removed after it was logged early', () => {
+    const kitchen = new ScheduledKitchen();
+    kitchen.setTime('07:30');
+    const recordId = kitchen.logCheck('08:00');
 
-    kitchen.applyIntent({ type: 'site.updateSettings', payload: { workingDayEnd: '00:00' } });
+    kitchen.updateSchedule({ timesOfDay: ['10:00'] });
 
-    expect(readDayLog(kitchen, TUESDAY).otherRecords).toMatchObject([
-      { original: { id: recordId } },
-    ]);
+    expect(readDayLog(kitchen).otherRecords).toMatchObject([{ original: { id: recordId } }]);
   });
 
   test("offers the next day's check once it has opened", () => {

@@ -56,7 +56,25 @@ describe('record.create', () => {
   });
 
   test('keeps the chosen result when there are no limits', () => {
-    expect(addRecord({ scheduleId: null, result: 'fail', note: 'Smells off' }).result).toBe('fail');
+    const overrides = { scheduleId: null, target: 'Van', note: 'Smells off' };
+
+    expect(addRecord({ ...overrides, result: 'fail' }).result).toBe('fail');
+  });
+
+  test("applies a scheduled target's limits when the payload names no schedule", () => {
+    const record = addRecord({ scheduleId: null, target: 'walk-in FRIDGE', value: 8 });
+
+    expect(record).toMatchObject({ scheduleId, maxC: 5, result: 'fail' });
+  });
+
+  test('does not apply the limits of a schedule that was created after the reading', () => {
+    const record = addRecord({ scheduleId: null, value: 8 }, TEST_NOW - HOUR_MS);
+
+    expect(record).toMatchObject({ scheduleId: null, maxC: null });
+  });
+
+  test("stores the schedule's target, so that one target cannot use another's limits", () => {
+    expect(addRecord({ target: 'Freezer 1' }).target).toBe('Walk-in fridge');
   });
 
   test.each([

@@ -1,6 +1,6 @@
-import { COOLING_RULES, DATING_MODES } from '@lidmark/domain';
+import { COOLING_RULES, DATING_MODES, type SiteSettings } from '@lidmark/domain';
 import { sql } from 'drizzle-orm';
-import { check, date, pgTable, text } from 'drizzle-orm/pg-core';
+import { check, date, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { isOneOf } from './columns';
 import { defineSyncedColumns, defineSyncedConstraints } from './sync';
 
@@ -10,7 +10,9 @@ export const siteSettings = pgTable(
     ...defineSyncedColumns(),
     datingMode: text({ enum: DATING_MODES }).notNull(),
     coolingRule: text({ enum: COOLING_RULES }).notNull(),
+    previousCoolingRule: jsonb().$type<SiteSettings['previousCoolingRule']>(),
     workingDayEnd: text().notNull(),
+    earlierDayEnds: jsonb().$type<SiteSettings['earlierDayEnds']>().notNull().default([]),
     closedDates: date().array().notNull(),
   },
   (table) => [

@@ -1,4 +1,4 @@
-import { COOLING_RULES, type MutationPayload } from '@lidmark/domain';
+import { COOLING_RULES, describeCoolingRule, type MutationPayload } from '@lidmark/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWorkingDate } from '../../../hooks/useDayLog';
@@ -6,7 +6,7 @@ import { useDispatch } from '../../../hooks/useDispatch';
 import { useSiteSettings } from '../../../hooks/useRows';
 import { useSite } from '../../../hooks/useSession';
 import { showToast } from '../../../utils/showToast';
-import { COOLING_RULE_NAMES, describeCoolingRule } from '../../cooling/coolingText';
+import { COOLING_RULE_NAMES } from '../../cooling/coolingText';
 import { DateTimeRow } from '../../pickers/DateTimeRow';
 import { FormSheet, ListGroup, ListItem, OptionTiles } from '../../ui';
 import { formatWorkingDate } from '../recordText';
