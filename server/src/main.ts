@@ -6,7 +6,8 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function runServer(): Promise<void> {
   const server = await startServer(parseConfig(process.env));
-  await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  // The listeners stay: under npm, a signal to the process group arrives twice.
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   setTimeout(
     () => exitWithError(`Shutdown timed out after ${SHUTDOWN_TIMEOUT_MS} ms`),
     SHUTDOWN_TIMEOUT_MS,

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { buildServer } from './buildServer';
 import type { ServerConfig } from './config';
 import { connectDatabase } from './database/database';
@@ -6,10 +7,25 @@ import { systemClock } from './dependencies';
 import { startScheduledJobs } from './jobs/scheduledJobs';
 import { createSmtpMailer } from './mail/mailer';
 
+const IDLE_CONNECTION_INTERVAL_MS = 100;
+
 export interface RunningServer {
   url: string;
   /** Finishes the requests and jobs in progress, then closes the database connections. */
   close(): Promise<void>;
+}
+
+/** `close` alone waits out the keep-alive timeout of each connection that was busy at the call. */
+async function closeHttpServer(server: FastifyInstance): Promise<void> {
+  const timer = setInterval(
+    () => server.server.closeIdleConnections(),
+    IDLE_CONNECTION_INTERVAL_MS,
+  );
+  try {
+    await server.close();
+  } finally {
+    clearInterval(timer);
+  }
 }
 
 /** Migrates the database, listens and starts the scheduled jobs. */
@@ -29,7 +45,8 @@ export async function startServer(config: ServerConfig): Promise<RunningServer> 
     return {
       url,
       async close() {
-        await Promise.all([server.close(), stopScheduledJobs()]);
+        server.log.info('Shutting down');
+        await Promise.all([closeHttpServer(server), stopScheduledJobs()]);
         await database.$client.end();
       },
     };

@@ -27,7 +27,9 @@ export function connectDatabase(url: string, options: DatabaseOptions = {}): Dat
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Frees the version lock of an instance that stopped responding in the middle of a write.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    // Detects a database host that vanished without closing its connections.
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation costs more than it saves on the wide, short queries of sync.
     options: '-c TimeZone=UTC -c jit=off',
   });
