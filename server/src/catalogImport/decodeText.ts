@@ -1,13 +1,13 @@
-import { text } from 'node:stream/consumers';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import { DomainError } from '@lidmark/domain';
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
 
 /** Decodes what spreadsheets save: UTF-8 with or without a byte order mark, UTF-16, Windows-1252. */
-export function decodeText(bytes: Uint8Array): Promise<string> {
-  // The first accent can be on the last row, so `consumeSize` covers the whole file.
-  const options = {
-    defaultEncoding: 'windows-1252',
-    minConfidence: 0.99,
-    consumeSize: bytes.length,
-  };
-  return text(new AutoDetectDecoderStream(options).end(bytes));
+export function decodeText(bytes: Uint8Array): string {
+  try {
+    return iconv.decode(Buffer.from(bytes), String(detect(bytes)));
+  } catch (error) {
+    // iconv-lite throws for an encoding that it lacks, and for the `null` of an undetected one.
+    throw new DomainError('invalid_file', `Cannot decode ${bytes.length} bytes: ${String(error)}`);
+  }
 }

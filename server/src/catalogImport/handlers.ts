@@ -24,14 +24,14 @@ function getEditableSite(context: UserContext, siteId: string): Promise<Site> {
 export const catalogImportHandlers: RouteHandlers<typeof catalogImportRoutes> = {
   async reviewCatalogImport({ query, body }, context) {
     const site = await getEditableSite(context, query.siteId);
-    const file = parseCatalogFile(await decodeText(body));
+    const file = parseCatalogFile(decodeText(body));
     return reviewCatalogImport(file, await readSiteCatalog(context.database, site.id));
   },
 
   async applyCatalogImport({ query, body }, context) {
     const site = await getEditableSite(context, query.siteId);
     // Parsing comes first, because every writer of the organization waits for the lock.
-    const file = parseCatalogFile(await decodeText(body));
+    const file = parseCatalogFile(decodeText(body));
     return runLockedWrite(context.database, site.orgId, async (write) => {
       const catalog = await readSiteCatalog(write.transaction, site.id);
       const options = { reviewedDigest: query.digest, now: context.now };
