@@ -19,21 +19,39 @@ const ALLERGEN_BY_WORD = createVocabulary<Allergen>({
   soya: 'soya, soy, soybeans, soybean, soya beans, soya bean',
   sulphites: 'sulphites, sulphite, sulfites, sulfite, sulphur dioxide, sulfur dioxide, so2',
   treeNuts:
-    'tree nuts, tree nut, nuts, nut, almonds, almond, hazelnuts, hazelnut, walnuts, walnut, ' +
+    'tree nuts, tree nut, almonds, almond, hazelnuts, hazelnut, walnuts, walnut, ' +
     'cashews, cashew, pecans, pecan, brazil nuts, pistachios, pistachio, macadamias, macadamia',
 });
 
+// "Nuts" is the legal name of tree nuts, but kitchens also write it for peanuts.
+const NUT_KEYS = ['nuts', 'nut'];
+const SHELLFISH_KEYS = ['shellfish', 'seafood'];
 const NO_ALLERGEN_KEYS = ['none', 'nil', 'noallergens', 'allergenfree'];
-const SEPARATOR = /[,;/|&+()\n]|\band\b/;
+const SEPARATOR = /[,;:/|&+()\n]|\band\b| - /;
 const LEADING_VERB = /^\s*(contains?|including)\b/;
 const UNCERTAINTY = /\b(may|might|traces?|possibl[ey])\b|\?/;
 const NEGATION = /\b(no|not|non|none|without)\b|free\b/;
 
-function parseAllergenWord(word: string): Allergen {
+export function isAllergenWord(text: string): boolean {
+  const key = toWordKey(text);
+  return ALLERGEN_BY_WORD.has(key) || NUT_KEYS.includes(key) || SHELLFISH_KEYS.includes(key);
+}
+
+function isSpecificNutWord(word: string): boolean {
+  const allergen = ALLERGEN_BY_WORD.get(toWordKey(word));
+  return allergen === 'treeNuts' || allergen === 'peanuts';
+}
+
+/** `cellWords` are all the words of the cell that holds `word`. */
+function parseAllergenWord(word: string, cellWords: readonly string[]): Allergen {
   const key = toWordKey(word);
   const allergen = ALLERGEN_BY_WORD.get(key);
   if (allergen) return allergen;
-  if (key === 'shellfish' || key === 'seafood') {
+  if (NUT_KEYS.includes(key)) {
+    if (cellWords.some(isSpecificNutWord)) return 'treeNuts';
+    throw new CellError(`${quoteText(word)} could mean tree nuts, peanuts or both. Write which.`);
+  }
+  if (SHELLFISH_KEYS.includes(key)) {
     throw new CellError(`${quoteText(word)} could mean crustaceans or molluscs. Write which.`);
   }
   throw new CellError(
@@ -62,5 +80,5 @@ export function parseAllergenCell(text: string): Allergen[] {
   if (words.length === 0 || toWordKey(text) === 'n/a') {
     throw new CellError('No allergens are given. List them, or write “none”.');
   }
-  return mergeAllergens(words.map(parseAllergenWord));
+  return mergeAllergens(words.map((word) => parseAllergenWord(word, words)));
 }

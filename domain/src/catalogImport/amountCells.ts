@@ -1,6 +1,7 @@
 import {
   canConvertUnit,
   convertQuantity,
+  formatQuantity,
   MINUTES_PER_DAY,
   parseDecimal,
   UNIT_NAMES,
@@ -38,7 +39,7 @@ export const UNIT_BY_WORD = createVocabulary<Unit>({
 });
 
 const EMPTY_VALUE_KEYS = ['', 'none', 'n/a', 'na'];
-const AMOUNT = /^([\d.,]+) ?([a-z]*)\.?$/i;
+const AMOUNT = /^([\d.,]+)[ -]?([a-z]*)(?:\.|\(s\))?$/i;
 const BOUNDARY_BETWEEN_AMOUNTS = /([a-z])[ ,]*(?:and )?(?=\d)/gi;
 const THOUSANDS_SPACE = /^([1-9]\d{0,2}) (?=\d{3}\b)/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -94,14 +95,24 @@ export function parseDurationCell(
   return Math.round(minutes);
 }
 
-/** Reads `2` or `500 g` in `itemUnit`. Stock is never below 0, so 0 means no threshold. */
-export function parseThresholdCell(text: string, itemUnit: Unit, format: NumberFormat) {
+/**
+ * Converts `2` or `500 g` to `itemUnit`. A bare number is in `headerUnit` when there is one.
+ * Stock is never below 0, so 0 means no threshold.
+ */
+export function parseThresholdCell(
+  text: string,
+  { itemUnit, headerUnit }: { itemUnit: Unit; headerUnit: Unit | undefined },
+  format: NumberFormat,
+): number | null {
   const amount = parseAmount(text, format);
   if (!amount) throw new CellError(`${quoteText(text)} isn’t a quantity. Write it like 2 or 1.5.`);
   if (amount.value === 0) return null;
-  const unit = amount.wordKey === '' ? itemUnit : UNIT_BY_WORD.get(amount.wordKey);
+  const unit = amount.wordKey === '' ? (headerUnit ?? itemUnit) : UNIT_BY_WORD.get(amount.wordKey);
   if (!unit || !canConvertUnit(unit, itemUnit)) {
-    throw new CellError(`${quoteText(text)} doesn’t fit the item’s unit, ${UNIT_NAMES[itemUnit]}.`);
+    const amountText = unit ? formatQuantity(amount.value, unit) : text;
+    throw new CellError(
+      `${quoteText(amountText)} doesn’t fit the item’s unit, ${UNIT_NAMES[itemUnit]}.`,
+    );
   }
   return unit === itemUnit ? amount.value : convertQuantity(amount.value, unit, itemUnit);
 }

@@ -19,9 +19,9 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** The form in which words are looked up: lower-case ASCII letters and digits. */
+/** The form in which words are looked up: lower-case ASCII, without spacing or a plural `(s)`. */
 export function toWordKey(text: string): string {
-  return toSearchKey(text).replace(/[\s._:'-]/g, '');
+  return toSearchKey(text).replace(/\(s\)|[\s._:'-]/g, '');
 }
 
 /** Maps the key of each word in `wordsByValue` to its value. */

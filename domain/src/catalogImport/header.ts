@@ -1,6 +1,7 @@
 import type { ItemFields } from '../catalog/schema';
-import { toSearchKey } from '../common';
-import { DURATION_UNIT_BY_WORD, type DurationUnit } from './amountCells';
+import { toSearchKey, type Unit } from '../common';
+import { isAllergenWord } from './allergenCell';
+import { DURATION_UNIT_BY_WORD, UNIT_BY_WORD, type DurationUnit } from './amountCells';
 import { createVocabulary, normalizeText, quoteText } from './cellText';
 import type { RequiredColumn } from './schema';
 
@@ -31,19 +32,28 @@ const REQUIRED_COLUMNS: RequiredColumn[] = [
 ];
 
 const COLUMN_BY_HEADING = createVocabulary<Column>({
-  name: 'name, item, item name, product, product name, dish, ingredient, food',
+  name:
+    'name, item, items, item name, prep item, product, product name, dish, dish name, recipe, ' +
+    'recipe name, ingredient, food, food item',
   category: 'category, categories, group, section',
-  shelfLifeMinutes: 'shelf life, life, use within, keeps for, expiry, expires after',
-  allergens: 'allergens, allergen, allergies, contains, allergen info, allergen information',
-  storage: 'storage, storage type, store, stored, keep',
-  unit: 'unit, units, uom, unit of measure, measure',
+  shelfLifeMinutes: 'shelf life, life, use within, use by, keeps for, expiry, expires after',
+  allergens:
+    'allergens, allergen, allergies, contains, contains allergens, allergen info, ' +
+    'allergen information',
+  storage:
+    'storage, storage type, storage location, storage area, storage method, store, stored, ' +
+    'where stored, keep',
+  unit: 'unit, units, uom, unit of measure, unit of measurement, measure',
   lowStockThreshold:
     'low-stock threshold, low stock, low stock level, threshold, par, par level, min, minimum, ' +
-    'min stock, minimum stock, reorder level, reorder point',
+    'min stock, min stock level, minimum stock, minimum stock level, reorder level, reorder point',
   openedShelfLifeMinutes: 'opened shelf life, shelf life opened, once opened, after opening',
   frozenShelfLifeMinutes: 'frozen shelf life, shelf life frozen, once frozen, freezer life',
   thawedShelfLifeMinutes: 'thawed shelf life, shelf life thawed, once thawed, after thawing',
 });
+
+/** As in `Life in days`, `Allergen(s)`, `Allergens (14)` and `Name (required)`. */
+const IGNORED_HEADING_WORDS = ['in', 's', '14', 'required', 'optional'];
 
 const ALLERGEN_HEADING = /allerg|may.?contain|traces/i;
 
@@ -53,19 +63,28 @@ export interface HeaderCell {
   column?: Column;
   /** The unit that a heading such as `Shelf life (days)` gives to bare numbers. */
   durationUnit?: DurationUnit;
+  /** The unit that a heading such as `Par (kg)` gives to bare numbers. */
+  quantityUnit?: Unit;
+}
+
+function splitHeadingWords(text: string): string[] {
+  const words = toSearchKey(text.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z0-9]+/g) ?? [];
+  return words.filter((word) => !IGNORED_HEADING_WORDS.includes(word));
 }
 
 export function parseHeaderCell(cell: string): HeaderCell {
   const text = normalizeText(cell);
-  const words = toSearchKey(text.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z0-9]+/g) ?? [];
-  const column = COLUMN_BY_HEADING.get(words.join(''));
-  if (column) return { text, column };
+  const words = splitHeadingWords(text);
+  const exactColumn = COLUMN_BY_HEADING.get(words.join(''));
+  if (exactColumn) return { text, column: exactColumn };
 
-  const durationUnit = DURATION_UNIT_BY_WORD.get(words.at(-1) ?? '');
-  const leadingWords = words.slice(0, -1).filter((word) => word !== 'in');
-  const durationColumn = COLUMN_BY_HEADING.get(leadingWords.join(''));
-  const isDuration = durationUnit && durationColumn?.endsWith('Minutes');
-  return isDuration ? { text, column: durationColumn, durationUnit } : { text };
+  const column = COLUMN_BY_HEADING.get(words.slice(0, -1).join(''));
+  const lastWord = words.at(-1) ?? '';
+  const durationUnit = DURATION_UNIT_BY_WORD.get(lastWord);
+  if (durationUnit && column?.endsWith('Minutes')) return { text, column, durationUnit };
+  const quantityUnit = UNIT_BY_WORD.get(lastWord);
+  if (quantityUnit && column === 'lowStockThreshold') return { text, column, quantityUnit };
+  return { text };
 }
 
 export function countKnownColumns(header: readonly HeaderCell[]): number {
@@ -77,6 +96,13 @@ export function describeHeaderError(header: readonly HeaderCell[]): string | nul
   const listHeadings = (column: Column) =>
     header.filter((cell) => cell.column === column).map(({ text }) => quoteText(text));
 
+  const allergenCell = header.find(
+    ({ column, text }) => !column && (ALLERGEN_HEADING.test(text) || isAllergenWord(text)),
+  );
+  if (allergenCell) {
+    return `The column ${quoteText(allergenCell.text)} would be left off labels. Keep one allergen column, headed “Allergens”, that lists all that each label must show.`;
+  }
+
   const missingTitles = REQUIRED_COLUMNS.filter((column) => listHeadings(column).length === 0).map(
     (column) => quoteText(COLUMN_TITLES[column]),
   );
@@ -85,10 +111,5 @@ export function describeHeaderError(header: readonly HeaderCell[]): string | nul
   }
   const [first, second] = COLUMNS.map(listHeadings).find(({ length }) => length > 1) ?? [];
   if (second) return `The columns ${first} and ${second} mean the same thing. Keep one of them.`;
-
-  const allergenCell = header.find(({ column, text }) => !column && ALLERGEN_HEADING.test(text));
-  if (allergenCell) {
-    return `The column ${quoteText(allergenCell.text)} would be left off labels. Move what labels must show into “Allergens”, then delete it.`;
-  }
   return null;
 }

@@ -6,7 +6,6 @@ import {
   parseDurationCell,
   parseThresholdCell,
   UNIT_BY_WORD,
-  type DurationUnit,
   type NumberFormat,
 } from './amountCells';
 import {
@@ -26,7 +25,7 @@ const STORAGE_BY_WORD = createVocabulary<StorageType>({
     'shelf, room temperature, room temp',
   chilled:
     'chilled, chill, chiller, fridge, refrigerated, refrigerate, refrigerator, cold, ' +
-    'cold room, cooler, walk-in fridge, keep chilled',
+    'cold room, cold store, cooler, walk-in fridge, keep chilled',
   frozen: 'frozen, freezer, freeze, deep freeze, walk-in freezer, keep frozen',
 });
 
@@ -39,7 +38,7 @@ interface Cell {
   text: string;
   rawText: string;
   format: NumberFormat;
-  durationUnit: DurationUnit | undefined;
+  heading: HeaderCell;
   /** Absent when the row's unit cell is invalid. */
   itemUnit: ItemFields['unit'] | undefined;
 }
@@ -55,20 +54,22 @@ function lookUpWord<Value>(text: string, vocabulary: ReadonlyMap<string, Value>,
   return value;
 }
 
-function parseOptionalDuration({ text, durationUnit, format }: Cell): number | null {
-  return isEmptyValue(text) ? null : parseDurationCell(text, durationUnit, format);
+function parseOptionalDuration({ text, heading, format }: Cell): number | null {
+  return isEmptyValue(text) ? null : parseDurationCell(text, heading.durationUnit, format);
 }
 
 const CELL_PARSERS: { [Key in Column]: (cell: Cell) => ItemFields[Key] } = {
   name: ({ text }) => unescapeFormula(requireText(text)),
   category: ({ text }) => unescapeFormula(text),
-  shelfLifeMinutes: ({ text, durationUnit, format }) =>
-    parseDurationCell(requireText(text), durationUnit, format),
+  shelfLifeMinutes: ({ text, heading, format }) =>
+    parseDurationCell(requireText(text), heading.durationUnit, format),
   allergens: ({ rawText }) => parseAllergenCell(rawText),
   storage: ({ text }) => lookUpWord(text, STORAGE_BY_WORD, 'ambient, chilled or frozen'),
   unit: ({ text }) => lookUpWord(text, UNIT_BY_WORD, 'g, kg, ml, L, portion or each'),
-  lowStockThreshold: ({ text, itemUnit, format }) =>
-    isEmptyValue(text) || !itemUnit ? null : parseThresholdCell(text, itemUnit, format),
+  lowStockThreshold: ({ text, heading, itemUnit, format }) =>
+    isEmptyValue(text) || !itemUnit
+      ? null
+      : parseThresholdCell(text, { itemUnit, headerUnit: heading.quantityUnit }, format),
   openedShelfLifeMinutes: parseOptionalDuration,
   frozenShelfLifeMinutes: parseOptionalDuration,
   thawedShelfLifeMinutes: parseOptionalDuration,
@@ -102,6 +103,18 @@ export function readCellText(
   return normalizeText(cells[header.findIndex((cell) => cell.column === column)] ?? '');
 }
 
+/** True when `column` is the only imported column that has text. */
+export function hasOnlyColumn(
+  cells: readonly string[],
+  header: readonly HeaderCell[],
+  column: Column,
+): boolean {
+  return header.every(
+    (heading, index) =>
+      !heading.column || (heading.column === column) === Boolean(cells[index]?.trim()),
+  );
+}
+
 /** Returns the row's item, or a message with one line for each of its faults. */
 export function parseItemRow(
   cells: readonly string[],
@@ -115,15 +128,20 @@ export function parseItemRow(
     };
   }
 
+  if (hasOnlyColumn(cells, header, 'name')) {
+    return { message: 'Only the name is filled in. If it is a section heading, you can leave it.' };
+  }
+
   const itemUnit = UNIT_BY_WORD.get(toWordKey(readCellText(cells, header, 'unit')));
   const fields: Partial<Record<Column, unknown>> = {};
   const messages: string[] = [];
-  header.forEach(({ column, durationUnit }, index) => {
+  header.forEach((heading, index) => {
+    const { column } = heading;
     if (!column) return;
     const rawText = cells[index] ?? '';
     const text = normalizeText(rawText);
     try {
-      fields[column] = parseCell(column, { text, rawText, format, durationUnit, itemUnit });
+      fields[column] = parseCell(column, { text, rawText, format, heading, itemUnit });
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       messages.push(`${COLUMN_TITLES[column]}: ${error.message}`);

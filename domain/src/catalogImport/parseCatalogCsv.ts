@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { LIMITS } from '../common';
 import { normalizeText, truncateText, unescapeFormula } from './cellText';
 import { countKnownColumns, describeHeaderError, parseHeaderCell, type HeaderCell } from './header';
-import { parseItemRow, readCellText } from './itemRow';
+import { hasOnlyColumn, parseItemRow, readCellText } from './itemRow';
 import type { CsvItem, RefusedRow } from './schema';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -27,6 +27,16 @@ interface HeaderLocation {
   delimiter: string;
   rowIndex: number;
   header: HeaderCell[];
+}
+
+interface FileRow {
+  rowNumber: number;
+  cells: string[];
+}
+
+interface NamedRow extends FileRow {
+  name: string;
+  key: string;
 }
 
 /** Two names with the same key are the same item. Accents count: pâte is not pâté. */
@@ -62,11 +72,8 @@ function isItemRow(cells: readonly string[], header: readonly HeaderCell[]): boo
   return texts.some(Boolean) && !header.every(({ text }, index) => text === (texts[index] ?? ''));
 }
 
-function parseRows(
-  rows: readonly { rowNumber: number; cells: string[] }[],
-  { delimiter, header }: HeaderLocation,
-): CatalogFile {
-  const namedRows = rows.map((row) => {
+function parseRows(rows: readonly FileRow[], { delimiter, header }: HeaderLocation): CatalogFile {
+  const namedRows = rows.map((row): NamedRow => {
     const name = unescapeFormula(readCellText(row.cells, header, 'name'));
     return { ...row, name, key: toItemKey(name) };
   });
@@ -77,20 +84,34 @@ function parseRows(
     if (key !== '') rowNumbersByKey.set(key, rowNumbers);
   }
 
+  /** Returns a fault that involves another row, or `null`. */
+  function describeRowConflict({ rowNumber, key }: NamedRow, nextRow: NamedRow | undefined) {
+    const otherRowNumber = rowNumbersByKey.get(key)?.find((number) => number !== rowNumber);
+    if (otherRowNumber !== undefined) {
+      return `Row ${otherRowNumber} has the same name. Delete or rename one of them.`;
+    }
+    // A spreadsheet saves merged cells this way: one item, with an allergen on each of its rows.
+    if (nextRow && hasOnlyColumn(nextRow.cells, header, 'allergens')) {
+      return `Its allergens seem to continue on row ${nextRow.rowNumber}. Put them all in one cell.`;
+    }
+    return null;
+  }
+
   const ignoredColumns = header
     .filter(({ column, text }) => !column && text !== '')
     .map(({ text }) => truncateText(text, LIMITS.nameLength));
   const file: CatalogFile = { fileError: null, ignoredColumns, rows: [], refusedRows: [] };
-  for (const { rowNumber, cells, name, key } of namedRows) {
-    const otherRowNumber = rowNumbersByKey.get(key)?.find((number) => number !== rowNumber);
-    const result =
-      otherRowNumber === undefined
-        ? parseItemRow(cells, header, { isPointDecimal: delimiter === ',' })
-        : { message: `Row ${otherRowNumber} has the same name. Delete or rename one of them.` };
-    if ('item' in result) file.rows.push({ rowNumber, item: result.item });
-    else
+  const format = { isPointDecimal: delimiter === ',' };
+  namedRows.forEach((row, index) => {
+    const { rowNumber, cells, name } = row;
+    const message = describeRowConflict(row, namedRows[index + 1]);
+    const result = message === null ? parseItemRow(cells, header, format) : { message };
+    if ('item' in result) {
+      file.rows.push({ rowNumber, item: result.item });
+    } else {
       file.refusedRows.push({ rowNumber, name: truncateText(name, LIMITS.nameLength), ...result });
-  }
+    }
+  });
   return file;
 }
 

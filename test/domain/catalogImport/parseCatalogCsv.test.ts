@@ -48,6 +48,11 @@ describe('layout', () => {
       'a unit in the heading',
       'name,Shelf life (days),allergens,storage,unit\nAioli,2,eggs,chilled,kg',
     ],
+    [
+      'annotated headings',
+      'Prep item (required),Use by day(s),Allergens (14),Storage location,Unit of measurement\n' +
+        'Aioli,2,eggs,chilled,kg',
+    ],
     ['field names', 'name,shelfLifeMinutes,allergens,storage,unit\nAioli,2880,eggs,chilled,kg'],
   ])('reads a file with %s', (_description, text) => {
     expect(parseCatalogCsv(text)).toEqual({ items: [AIOLI], errors: [] });
@@ -64,6 +69,8 @@ describe('layout', () => {
     ['a missing column', 'Title\nName,Shelf life,Storage,Unit', 2, 'lack “Allergens”'],
     ['two columns for one field', `${HEADER},Product`, 1, '“Name” and “Product”'],
     ['a second allergen column', `${HEADER},May contain\n${ROW},nuts`, 1, '“May contain”'],
+    ['a column for one allergen', `${HEADER},Sesame\n${ROW},Y`, 1, '“Sesame” would be left off'],
+    ['a tick column for each allergen', 'Name,Unit,Nuts,Milk', 1, 'Keep one allergen column'],
     ['an unclosed quote', `${HEADER}\n${ROW}\n"Soup,1 day,none,dry,kg\n${ROW}`, 3, 'quotation'],
   ])('refuses a file with %s', (_description, text, rowNumber, cause) => {
     expect(parseCatalogCsv(text)).toEqual(buildRefusal(rowNumber, cause));
@@ -77,6 +84,18 @@ describe('layout', () => {
   test('refuses a row whose unquoted comma pushed an allergen out of its cell', () => {
     const text = 'Name,Shelf life,Storage,Unit,Allergens\nAioli,2 days,chilled,kg,eggs, mustard';
     expect(parseCatalogCsv(text)).toEqual(buildRefusal(2, '“mustard” has no column heading'));
+  });
+
+  test('refuses an item whose allergens continue on the next row', () => {
+    const { errors } = parseCatalogCsv(`${HEADER}\n${ROW}\n,,mustard,,`);
+    expect(errors[0]).toMatchObject({
+      name: 'Aioli',
+      message: expect.stringContaining('continue on row 3'),
+    });
+  });
+
+  test('gives one cause for a row that has only a name', () => {
+    expect(parseCatalogCsv(`${HEADER}\nSAUCES,,,,`)).toEqual(buildRefusal(2, 'section heading'));
   });
 
   test('refuses every row of a repeated name', () => {
@@ -102,11 +121,16 @@ describe('allergens', () => {
     ['Contains: soy and sesame seeds.', ['sesame', 'soya']],
     ['Gluten (wheat, barley)\nTREE-NUTS', ['gluten', 'treeNuts']],
     ['milk / lactose', ['milk']],
+    ['Gluten: wheat', ['gluten']],
+    ['Nuts - almonds', ['treeNuts']],
+    ['peanuts, nuts', ['peanuts', 'treeNuts']],
   ])('reads %j', (text, expected) => {
     expect(parseCells({ Allergens: text }).items[0]?.allergens).toEqual(expected);
   });
 
-  test.each(ALLERGENS)('reads the legal name of %s', (allergen) => {
+  const unambiguousAllergens = ALLERGENS.filter((allergen) => allergen !== 'treeNuts');
+
+  test.each(unambiguousAllergens)('reads the legal name of %s', (allergen) => {
     const { items } = parseCells({ Allergens: ALLERGEN_NAMES[allergen].legalName });
     expect(items[0]?.allergens).toEqual([allergen]);
   });
@@ -119,6 +143,7 @@ describe('allergens', () => {
     ['coconut milk', '“coconut milk” isn’t one of the 14'],
     ['constructor', 'isn’t one of the 14'],
     ['shellfish', 'crustaceans or molluscs'],
+    ['nuts, sesame', 'tree nuts, peanuts or both'],
     ['eggs, may contain nuts', 'isn’t definite'],
     ['milk?', 'isn’t definite'],
     ['no milk', 'says what is left out'],
@@ -134,6 +159,8 @@ describe('shelf life', () => {
     ['72h', 4320],
     ['1,5 Days', 2160],
     ['90 mins', 90],
+    ['3-day', 4320],
+    ['3 day(s)', 4320],
     ['2 weeks', 20_160],
     ['6 months', 259_200],
     ['1 day, 12 hours', 2160],
@@ -164,6 +191,10 @@ describe('low-stock threshold', () => {
     ['0', null],
   ])('reads %j', (text, expected) => {
     expect(parseCells({ Par: text }).items[0]?.lowStockThreshold).toBe(expected);
+  });
+
+  test('converts a bare number from the unit in the heading', () => {
+    expect(parseCells({ Unit: 'g', 'Par (kg)': '2' }).items[0]?.lowStockThreshold).toBe(2000);
   });
 
   test.each([
