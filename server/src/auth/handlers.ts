@@ -1,8 +1,8 @@
 import { DomainError, type authRoutes, type Credentials } from '@lidmark/domain';
 import { and, eq } from 'drizzle-orm';
-import { readAccount } from '../accounts/account';
+import { bumpAccountVersion, readAccount } from '../accounts/account';
 import { logAuditEvent } from '../audit/auditEvents';
-import { runTransaction } from '../database/database';
+import { runTransaction, type Queryable } from '../database/database';
 import { users } from '../database/schema';
 import type { PublicContext, RouteHandlers } from '../http/routeTypes';
 import { assertUserActive } from './authenticate';
@@ -22,20 +22,27 @@ async function verifyCredentials(context: PublicContext, { email, password }: Cr
   return { ...user, passwordHash: user.passwordHash };
 }
 
+/** Verification is slow, and a reset or a disabling that committed meanwhile takes precedence. */
+async function lockVerifiedUser(
+  transaction: Queryable,
+  { id, passwordHash }: { id: string; passwordHash: string },
+): Promise<void> {
+  const [user] = await transaction
+    .select({ id: users.id, status: users.status })
+    .from(users)
+    .where(and(eq(users.id, id), eq(users.passwordHash, passwordHash)))
+    .for('share');
+  if (!user) throw new DomainError('invalid_credentials', 'The password has changed');
+  assertUserActive(user);
+}
+
 export const authHandlers: RouteHandlers<typeof authRoutes> = {
   async login({ body }, context) {
     const user = await verifyCredentials(context, body);
     if (!user) throw new DomainError('invalid_credentials', 'The e-mail or password is wrong');
-    assertUserActive(user);
 
     const tokens = await runTransaction(context.database, async (transaction) => {
-      // A password change during verification must not leave a session for the old password.
-      const [unchangedUser] = await transaction
-        .select({ id: users.id })
-        .from(users)
-        .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
-        .for('share');
-      if (!unchangedUser) throw new DomainError('invalid_credentials', 'The password has changed');
+      await lockVerifiedUser(transaction, user);
       return createSession({ ...context, database: transaction }, user.id);
     });
     return { ...tokens, account: await readAccount(context, user) };
@@ -51,19 +58,20 @@ export const authHandlers: RouteHandlers<typeof authRoutes> = {
   async changePassword({ body }, context) {
     const { database, user, sessionId, now } = context;
     const credentials = { email: user.email, password: body.currentPassword };
-    if (!(await verifyCredentials(context, credentials))) {
-      throw new DomainError('wrong_password', 'currentPassword is wrong');
-    }
+    const verifiedUser = await verifyCredentials(context, credentials);
+    if (!verifiedUser) throw new DomainError('wrong_password', 'currentPassword is wrong');
     const passwordHash = await hashPassword(body.newPassword);
-    await runTransaction(database, (transaction) =>
-      replacePassword(transaction, {
+    await runTransaction(database, async (transaction) => {
+      await bumpAccountVersion(transaction, user.orgId);
+      await lockVerifiedUser(transaction, verifiedUser);
+      await replacePassword(transaction, {
         user,
         passwordHash,
         mustChangePassword: false,
         now,
         keptSessionId: sessionId,
-      }),
-    );
+      });
+    });
     logAuditEvent(context, { type: 'passwordChanged', userId: user.id });
     return readAccount(context, user);
   },

@@ -1,5 +1,6 @@
 import { DomainError, MINUTE_MS, type ParsedRouteInput } from '@lidmark/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { bumpAccountVersion } from '../accounts/account';
 import { readUsers } from '../accounts/users';
 import { logAuditEvent } from '../audit/auditEvents';
 import { runTransaction } from '../database/database';
@@ -54,20 +55,20 @@ export async function requestPasswordReset(context: PublicContext, email: string
   );
 }
 
-/** Counts one attempt at the user's code, and deletes the code when `code` matches it. */
-async function consumeResetCode(context: PublicContext, userId: string, code: string) {
+/** Counts one attempt at the user's code, and returns whether `submittedHash` matches it. */
+async function verifyResetCode(context: PublicContext, userId: string, submittedHash: string) {
   const { attemptCount, expiresAt, codeHash } = passwordResetCodes;
   const isUsersCode = eq(passwordResetCodes.userId, userId);
-  const attempt = await context.database
+  const [storedCode] = await context.database
     .update(passwordResetCodes)
     .set({ attemptCount: sql`${attemptCount} + 1` })
-    .where(and(isUsersCode, gt(expiresAt, context.now), lt(attemptCount, MAX_CODE_ATTEMPTS)));
-  if (attempt.rowCount === 0) return false;
+    .where(and(isUsersCode, gt(expiresAt, context.now), lt(attemptCount, MAX_CODE_ATTEMPTS)))
+    .returning({ codeHash });
+  return storedCode?.codeHash === submittedHash;
+}
 
-  const deletion = await context.database
-    .delete(passwordResetCodes)
-    .where(and(isUsersCode, eq(codeHash, hashResetCode(context, userId, code))));
-  return deletion.rowCount === 1;
+function createInvalidCodeError(): DomainError {
+  return new DomainError('invalid_reset_code', 'The reset code is wrong, used or expired');
 }
 
 export async function resetPassword(
@@ -76,18 +77,23 @@ export async function resetPassword(
 ): Promise<void> {
   await countAttempt(context, 'resetCode', email);
   const user = await findActiveUser(context, email);
-  if (!user || !(await consumeResetCode(context, user.id, code))) {
-    throw new DomainError('invalid_reset_code', 'The reset code is wrong, used or expired');
-  }
+  if (!user) throw createInvalidCodeError();
+  const codeHash = hashResetCode(context, user.id, code);
+  if (!(await verifyResetCode(context, user.id, codeHash))) throw createInvalidCodeError();
+
   const passwordHash = await hashPassword(newPassword);
-  await runTransaction(context.database, (transaction) =>
-    replacePassword(transaction, {
-      user,
-      passwordHash,
-      mustChangePassword: false,
-      now: context.now,
-    }),
-  );
+  await runTransaction(context.database, async (transaction) => {
+    await bumpAccountVersion(transaction, user.orgId);
+    // The code is spent under the lock, because another reset or a disabling may have voided it.
+    const { rowCount } = await transaction
+      .delete(passwordResetCodes)
+      .where(
+        and(eq(passwordResetCodes.userId, user.id), eq(passwordResetCodes.codeHash, codeHash)),
+      );
+    if (rowCount === 0) throw createInvalidCodeError();
+    const { now } = context;
+    await replacePassword(transaction, { user, passwordHash, mustChangePassword: false, now });
+  });
   logAuditEvent(context, { type: 'passwordChanged', userId: user.id });
   await clearPasswordAttempts(context, email);
 }

@@ -1,25 +1,25 @@
 import type { User } from '@lidmark/domain';
 import { eq } from 'drizzle-orm';
-import { bumpAccountVersion } from '../accounts/account';
 import type { Queryable } from '../database/database';
 import { passwordResetCodes, users } from '../database/schema';
 import { revokeUserSessions } from './sessions';
 
 interface PasswordReplacement {
-  user: Pick<User, 'id' | 'orgId'>;
+  user: Pick<User, 'id'>;
   passwordHash: string;
   mustChangePassword: boolean;
   now: number;
   keptSessionId?: string;
 }
 
-/** Stores the password and voids the user's reset code and other sessions. */
+/**
+ * Stores the password and voids the user's reset code and other sessions. Call `bumpAccountVersion`
+ * first: every writer locks the organization before its users, which rules out deadlocks.
+ */
 export async function replacePassword(
   transaction: Queryable,
   { user, passwordHash, mustChangePassword, now, keptSessionId }: PasswordReplacement,
 ): Promise<void> {
-  // Every writer locks the organization before its users, which rules out deadlocks.
-  await bumpAccountVersion(transaction, user.orgId);
   await transaction
     .update(users)
     .set({ passwordHash, mustChangePassword })
