@@ -4,7 +4,6 @@ import { previewOptions } from './preview/previewOptions';
 import { registerRootComponent } from 'expo';
 import { AppRoot } from '../src/AppRoot';
 import './preview/app.css';
-import { defineCurrentlyFocusedInput } from './preview/browserAdapters';
 import { createPreviewDevice } from './preview/createPreviewDevice';
 import { PreviewShell } from './preview/panel/PreviewShell';
 import { simulateFontScale } from './preview/simulateFontScale';
@@ -12,7 +11,6 @@ import { simulateFontScale } from './preview/simulateFontScale';
 const MIN_PANEL_WINDOW_WIDTH = 900;
 
 async function startApp(): Promise<void> {
-  defineCurrentlyFocusedInput();
   if (previewOptions.fontScale) simulateFontScale(Number(previewOptions.fontScale));
   const device = await createPreviewDevice(previewOptions);
   window.lidmark = device;

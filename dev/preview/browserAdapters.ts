@@ -1,4 +1,3 @@
-import { TextInput } from 'react-native';
 import type { PickedFile, SharedFile } from '../../src/services/device/interfaces';
 import type { MemoryStorage } from '../fakes/MemoryStorage';
 
@@ -30,9 +29,4 @@ export function persistStorage(storage: MemoryStorage, storageKey: string): void
   const savedEntries = JSON.parse(sessionStorage.getItem(storageKey) ?? '[]') as [string, string][];
   for (const [key, value] of savedEntries) storage.entries.set(key, value);
   storage.subscribe(() => sessionStorage.setItem(storageKey, JSON.stringify([...storage.entries])));
-}
-
-/** BottomSheetTextInput calls this function on blur, and react-native-web does not define it. */
-export function defineCurrentlyFocusedInput(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }

@@ -40,7 +40,7 @@ function AllergenOption({ name, legalName = name, isChecked, onPress }: Allergen
       <CheckboxMark isChecked={isChecked} />
       <View style={styles.text}>
         <AppText>{name}</AppText>
-        {detail && (
+        {detail !== undefined && (
           <AppText variant="caption" color="textSecondary" style={styles.detail}>
             {detail}
           </AppText>

@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, type ComponentType, type Ref } from 'react';
+import { createContext, use, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, sizes, typography } from '../../theme';
 
@@ -9,10 +8,27 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-// The library types its ref as the gesture-handler wrapper, but forwards a TextInput.
-const SheetTextInput = BottomSheetTextInput as ComponentType<AppTextInputProps>;
+/**
+ * A sheet's portal delivers props one render late. A native input reverts to its stale `value` in
+ * between, which moves the cursor and drops keystrokes, so the typed text is also held here.
+ */
+function SheetTextInput({ value, onChangeText, ...props }: AppTextInputProps) {
+  const [text, setText] = useState(value);
+  const [receivedValue, setReceivedValue] = useState(value);
+  if (value !== receivedValue) {
+    setReceivedValue(value);
+    setText(value);
+  }
 
-/** An unframed input. A sheet moves above the keyboard only for `BottomSheetTextInput`. */
+  function handleChangeText(typedText: string) {
+    setText(typedText);
+    onChangeText?.(typedText);
+  }
+
+  return <TextInput {...props} value={text} onChangeText={handleChangeText} />;
+}
+
+/** An unframed input, without autofill unless `autoComplete` names its content. */
 export function AppTextInput({ style, ...props }: AppTextInputProps) {
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
   return (
@@ -20,6 +36,10 @@ export function AppTextInput({ style, ...props }: AppTextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       maxFontSizeMultiplier={2}
+      autoComplete="off"
+      // On iOS this also adds a Done button to the number pads, which have no return key.
+      enterKeyHint={props.multiline ? undefined : 'done'}
+      disableFullscreenUI
       {...props}
       style={[styles.input, style]}
     />

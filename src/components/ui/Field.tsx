@@ -1,5 +1,5 @@
 import { use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { RevealFieldContext } from './fieldScroll';
@@ -26,6 +26,8 @@ export function Field({ label, hint, error, children, ref }: FieldProps) {
 
   useImperativeHandle(ref, () => ({
     focus() {
+      // The control takes no text, and an open keyboard could cover it and its error.
+      Keyboard.dismiss();
       if (viewRef.current) revealField?.(viewRef.current);
     },
   }));

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { colors, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { RevealFieldContext, useFieldScroll } from './fieldScroll';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenHeaderProps {
@@ -132,16 +132,16 @@ export function ScreenLayout({
       ) : (
         <View style={[column, styles.body, styles.fill]}>{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: heightBelowFooter }}>
+      <ScreenFooter heightBelow={heightBelowFooter} isBodyResized={!isScrollable}>
+        {footer ? (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[column, styles.footer]}
           >
             {footer}
           </View>
-        </KeyboardStickyView>
-      ) : null}
+        ) : null}
+      </ScreenFooter>
     </View>
   );
 }

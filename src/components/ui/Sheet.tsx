@@ -25,13 +25,14 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IsInsideSheetContext } from './AppTextInput';
 import { RevealFieldContext, useFieldScroll } from './fieldScroll';
 import { IconButton } from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
+import { useSheetKeyboardHeight } from './useSheetKeyboardHeight';
 
 const HANDLE_HEIGHT = 20;
 
@@ -80,10 +81,13 @@ function SheetContent({
   useImperativeHandle(ref, () => ({ deactivate: () => setIsActive(false) }), []);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useSheetKeyboardHeight(isActive);
   const { scrollRef, contentRef, revealField, handleScroll, handleLayout } = useFieldScroll();
-  const maxHeight = windowHeight - insets.top - spacing.lg - HANDLE_HEIGHT - keyboardHeight;
-  const paddingBottom = spacing.md + (keyboardHeight > 0 ? 0 : insets.bottom);
+  const maxHeight = windowHeight - insets.top - spacing.lg - HANDLE_HEIGHT;
+  // The sheet follows the height of its content, so this padding lifts it above the keyboard. The
+  // library's own avoidance starts on Android only after the keyboard has covered the input.
+  const paddingBottom = spacing.md + Math.max(keyboardHeight, insets.bottom);
+  useAnnouncement(title);
 
   // The keyboard shrinks the viewport, which can leave the focused input outside it.
   function handleViewportLayout(event: LayoutChangeEvent) {
@@ -209,7 +213,6 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       topInset={insets.top}
       enablePanDownToClose={isSwipeEnabled}
       enableContentPanningGesture={false}
-      keyboardBlurBehavior="restore"
       onDismiss={requestClose}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}

@@ -1,9 +1,21 @@
 import SystemPicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, PlatformColor, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Modal, PlatformColor, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimePickerProps } from './interfaces';
 import { convertUtcDateToWallClock, convertWallClockToUtcDate } from './wallClock';
+
+function ToolbarButton({ title, onPress }: { title: string; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressedButton]}
+    >
+      <Text style={styles.buttonTitle}>{title}</Text>
+    </Pressable>
+  );
+}
 
 /** The iOS picker is an inline view, so this component supplies its sheet and buttons. */
 export function IosDateTimePicker(props: DateTimePickerProps) {
@@ -19,13 +31,20 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
       onRequestClose={onCancel}
     >
       <Pressable accessible={false} onPress={onCancel} style={styles.backdrop} />
-      <View accessibilityViewIsModal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onCancel}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.toolbar}>
-          <Button title="Cancel" onPress={onCancel} />
+          <ToolbarButton title="Cancel" onPress={onCancel} />
           <Text role="heading" style={styles.title}>
             {title}
           </Text>
-          <Button title="Done" onPress={() => onConfirm(convertUtcDateToWallClock(selection))} />
+          <ToolbarButton
+            title="Done"
+            onPress={() => onConfirm(convertUtcDateToWallClock(selection))}
+          />
         </View>
         <SystemPicker
           mode={mode}
@@ -57,7 +76,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 24,
     backgroundColor: PlatformColor('systemBackground'),
   },
-  toolbar: { flexDirection: 'row', alignItems: 'center', padding: 12 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', padding: 4 },
+  button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16 },
+  pressedButton: { opacity: 0.4 },
+  buttonTitle: { fontSize: 17, color: PlatformColor('link') },
   title: { flex: 1, textAlign: 'center', fontSize: 17, fontWeight: '600' },
   picker: { alignSelf: 'center' },
 });
