@@ -5,9 +5,10 @@ import { useAppRuntime } from '../../src/hooks/useAppRuntime';
 import { showToast } from '../../src/utils/showToast';
 
 export default function SyncScreen() {
-  const { sync, syncNow } = useAppRuntime();
+  const { sync, syncNow, photoUploads } = useAppRuntime();
 
   async function handleSync() {
+    photoUploads.scheduler.requestSync();
     await syncNow();
     const { failure } = sync.getState();
     showToast(

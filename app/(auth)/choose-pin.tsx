@@ -1,13 +1,11 @@
-import { useState } from 'react';
+import { SignOutButton } from '../../src/components/settings/SignOutButton';
 import { NewPinEntry } from '../../src/components/sharedDevice/NewPinEntry';
 import { PinLayout } from '../../src/components/sharedDevice/PinLayout';
-import { SignOutSheet } from '../../src/components/sync/SignOutSheet';
-import { Button, ScreenLayout } from '../../src/components/ui';
+import { ScreenLayout } from '../../src/components/ui';
 import { useUser } from '../../src/hooks/useSession';
 
 export default function ChoosePinScreen() {
   const { displayName } = useUser();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <ScreenLayout
       variant="root"
@@ -16,9 +14,8 @@ export default function ChoosePinScreen() {
     >
       <PinLayout displayName={displayName}>
         <NewPinEntry />
-        <Button label="Sign out" variant="text" onPress={() => setIsSigningOut(true)} />
+        <SignOutButton variant="text" />
       </PinLayout>
-      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </ScreenLayout>
   );
 }

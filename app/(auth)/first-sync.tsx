@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
+import { SignOutButton } from '../../src/components/settings/SignOutButton';
 import { SwitchUserButton } from '../../src/components/sharedDevice/SwitchUserButton';
 import { FirstSyncStatus } from '../../src/components/sync/FirstSyncStatus';
-import { SignOutSheet } from '../../src/components/sync/SignOutSheet';
 import { Button, ScreenLayout } from '../../src/components/ui';
 import { useAppRuntime } from '../../src/hooks/useAppRuntime';
 import { useDownloadedSites } from '../../src/hooks/useDownloadedSites';
@@ -17,7 +16,6 @@ export default function FirstSyncScreen() {
   const { user, organization } = useAccount();
   const site = useStore(session, getActiveSite);
   const otherSites = useDownloadedSites().filter(({ id }) => id !== site?.id);
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <ScreenLayout
@@ -35,8 +33,7 @@ export default function FirstSyncScreen() {
           onPress={() => runAction(() => session.getState().selectSite(id))}
         />
       ))}
-      <Button label="Sign out" variant="text" onPress={() => setIsSigningOut(true)} />
-      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
+      <SignOutButton variant="text" />
     </ScreenLayout>
   );
 }

@@ -2,6 +2,7 @@ import {
   applyPushedMutation,
   createRowLists,
   DomainError,
+  isTransientRejection,
   listRowsOutsideWindow,
   parseMutation,
   TABLE_NAMES,
@@ -87,8 +88,7 @@ function applyMutationOnce(context: UserContext, input: { id: string }): Mutatio
   const { mutationResults } = context.database;
   const key = `${context.user.id}:${input.id}`;
   const result = mutationResults.get(key) ?? evaluateMutation(context, input);
-  // The missing row may still arrive from another phone, so a replay is evaluated again.
-  const isRetryable = result.outcome === 'rejected' && result.code === 'not_found';
+  const isRetryable = result.outcome === 'rejected' && isTransientRejection(result.code);
   if (!isRetryable) mutationResults.set(key, result);
   return result;
 }

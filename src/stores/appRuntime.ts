@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../services/device/interfaces';
 import { createClockStore } from './clockStore';
 import { IdleLock } from './IdleLock';
 import { createMutationDispatcher } from './mutationDispatcher';
+import { createPhotoUploads } from './photoUploads';
 import { createPrintStore } from './printStore';
 import { loadQueueStore } from './queueStore';
 import { createReplicaStore } from './replicaStore';
@@ -50,6 +51,12 @@ export async function loadAppRuntime(services: AppServices) {
     waitUntilReplicaOpen,
   });
   const { scheduler } = sync.getState();
+  const photoUploads = createPhotoUploads({ services, session, storedValues });
+
+  sync.subscribe((state, previousState) => {
+    const hasRecovered = previousState.failure !== null && state.failure === null;
+    if (hasRecovered) photoUploads.scheduler.requestSync();
+  });
 
   session.subscribe((state, previousState) => {
     replicaOpening = openActiveSite();
@@ -77,11 +84,13 @@ export async function loadAppRuntime(services: AppServices) {
   function startRuntime(): Unsubscribe {
     const stopTicking = clock.getState().startTicking();
     const stopSyncing = scheduler.start(services);
+    const stopUploading = photoUploads.scheduler.start(services);
     const stopIdleLock = idleLock.start();
     return () => {
       stopIdleLock();
       stopTicking();
       stopSyncing();
+      stopUploading();
     };
   }
 
@@ -94,6 +103,7 @@ export async function loadAppRuntime(services: AppServices) {
     clock,
     idleLock,
     print,
+    photoUploads,
     storedValues,
     printerConfig,
     isClockWrong,

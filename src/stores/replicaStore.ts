@@ -17,6 +17,9 @@ import type { QueueStore } from './queueStore';
 const PRUNE_INTERVAL_MS = HOUR_MS;
 const IDLE_SAVE_INTERVAL_MS = MINUTE_MS;
 
+/** `unstored` rows are in memory only. A page is `skipped` when its site or cursor is not open. */
+type MergeOutcome = 'stored' | 'unstored' | 'skipped';
+
 export interface ReplicaState {
   /** The site that `rows` belongs to; null until its replica has been read from storage. */
   site: Site | null;
@@ -31,8 +34,7 @@ export interface ReplicaState {
   downloadProgress: number;
   /** Opens the replica of `site`, if given, and deletes those outside `accessibleSiteIds`. */
   openSite(site: Site | undefined, accessibleSiteIds: ReadonlySet<string>): Promise<void>;
-  /** Resolves to false, merging nothing, when the replica is no longer at `since` of `siteId`. */
-  mergePage(siteId: string, since: string | undefined, page: PullResponse): Promise<boolean>;
+  mergePage(siteId: string, since: string | undefined, page: PullResponse): Promise<MergeOutcome>;
   /** Recomputes `rows` after queue entries were confirmed, rejected or requeued. */
   rebuildRows(): void;
 }
@@ -65,7 +67,7 @@ export function createReplicaStore(storage: KeyValueStorage, queue: QueueStore):
         site,
         rows: hasNewRows ? overlayEntries(source.rows, queue.getState().entries, site) : get().rows,
         serverRows: source.rows,
-        cursor: source.position.cursor,
+        cursor: source.getCursor(),
         syncedAt: source.position.syncedAt,
         downloadProgress: calculateDownloadProgress(source),
       });
@@ -93,7 +95,7 @@ export function createReplicaStore(storage: KeyValueStorage, queue: QueueStore):
       mergePage: (siteId, since, page) =>
         runSerially(async () => {
           const { site, cursor } = get();
-          if (!replica || site?.id !== siteId || cursor !== since) return false;
+          if (!replica || site?.id !== siteId || cursor !== since) return 'skipped';
           const previousRows = replica.rows;
           replica.mergePage(page);
           if (!page.hasMore && page.serverTime - prunedAt > PRUNE_INTERVAL_MS) {
@@ -103,11 +105,15 @@ export function createReplicaStore(storage: KeyValueStorage, queue: QueueStore):
           publishReplica(replica, site, replica.rows !== previousRows);
           // A poll that brought no rows only moves the cursor, which is safe to store late.
           if (replica.rows !== savedRows || page.serverTime - savedAt > IDLE_SAVE_INTERVAL_MS) {
-            await replica.save();
+            try {
+              await replica.save();
+            } catch {
+              return 'unstored';
+            }
             savedRows = replica.rows;
             savedAt = page.serverTime;
           }
-          return true;
+          return 'stored';
         }),
 
       rebuildRows() {

@@ -14,7 +14,6 @@ import { SyncCycle } from './sync/SyncCycle';
 export type SyncFailure = 'offline' | 'server' | 'storage';
 
 export interface SyncState {
-  isSyncing: boolean;
   /** Why the last cycle failed; null when it succeeded. */
   failure: SyncFailure | null;
   scheduler: SyncScheduler;
@@ -22,8 +21,8 @@ export interface SyncState {
   retryEntries(mutationIds: readonly string[]): Promise<void>;
   /** Removes the rejected entries among `mutationIds`. */
   dismissEntries(mutationIds: readonly string[]): Promise<void>;
-  /** Rolls back a pending entry whose author cannot send it. The active user must be a manager. */
-  removeHeldEntry(mutationId: string): Promise<void>;
+  /** Rolls back pending entries whose author cannot send them. The active user must be a manager. */
+  removeHeldEntries(mutationIds: readonly string[]): Promise<void>;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -54,22 +53,24 @@ export function createSyncStore(dependencies: Dependencies): SyncStore {
       const isWrong =
         response.serverTime < sentAt - MAX_CLOCK_SKEW_MS ||
         response.serverTime > services.getCurrentTime() + MAX_CLOCK_SKEW_MS;
-      await isClockWrong.getState().updateValue(() => isWrong);
+      await isClockWrong
+        .getState()
+        .updateValue(() => isWrong)
+        // Full storage must neither disable the guard nor discard the response.
+        .catch(() => isClockWrong.setState({ value: isWrong }));
       return response;
     },
   });
 
   return createStore((set, get) => ({
-    isSyncing: false,
     failure: null,
 
     scheduler: new SyncScheduler(async () => {
-      set({ isSyncing: true });
       const failure = await dependencies
         .waitUntilReplicaOpen()
         .then(() => cycle.runCycle())
         .then(() => null, classifyFailure);
-      set({ isSyncing: false, failure });
+      set({ failure });
       return failure === null;
     }),
 
@@ -93,14 +94,14 @@ export function createSyncStore(dependencies: Dependencies): SyncStore {
         );
     },
 
-    async removeHeldEntry(mutationId) {
+    async removeHeldEntries(mutationIds) {
       const account = getActiveAccount(session.getState());
       if (!account) return;
       assertManager(account.user);
       const senderIds = listSenderIds(session.getState());
       await queue.getState().updateEntries((entry) => {
         const isHeld = isPending(entry) && !senderIds.has(entry.author.id);
-        return isHeld && entry.mutation.id === mutationId ? null : undefined;
+        return isHeld && mutationIds.includes(entry.mutation.id) ? null : undefined;
       });
       replica.getState().rebuildRows();
       get().scheduler.requestSync();

@@ -204,6 +204,20 @@ describeContract('sync', (contract) => {
       expect(results).toMatchObject([{ code: 'site_forbidden', status: 403 }]);
     });
 
+    test('applies a replay once its author has access to the site', async () => {
+      const admin = await contract.createUser(site, { role: 'admin' });
+      const otherSite = await contract.createSite({ orgId: site.orgId });
+      const creation = { ...buildCreateItemIntent(), id: generateId(), siteId: otherSite.id };
+      await manager.pushMutations(creation);
+
+      await admin.callRoute('updateTeamMember', {
+        params: { userId: manager.id },
+        body: { siteIds: [site.id, otherSite.id] },
+      });
+
+      expect(await manager.pushMutations(creation)).toMatchObject([{ outcome: 'applied' }]);
+    });
+
     test("rejects another organization's row id", async () => {
       const batch = await seedBatch();
       const outsider = await contract.createUser(await contract.createSite(), { role: 'admin' });

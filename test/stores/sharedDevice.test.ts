@@ -268,7 +268,7 @@ describe('the shared queue', () => {
     const [heldId = ''] = device.listMutationIds();
     await device.dispatchIntents(buildUseIntent(batch.id, 2));
 
-    await device.sync.getState().removeHeldEntry(heldId);
+    await device.sync.getState().removeHeldEntries([heldId]);
     await device.syncNow();
 
     expect(getServerBatch()?.remaining).toBe(2);
@@ -277,7 +277,7 @@ describe('the shared queue', () => {
   test('refuses the removal of a held entry for role staff', async () => {
     const { device } = await createSharedDevice();
 
-    await expect(device.sync.getState().removeHeldEntry('')).rejects.toMatchObject({
+    await expect(device.sync.getState().removeHeldEntries([])).rejects.toMatchObject({
       code: 'forbidden',
     });
   });

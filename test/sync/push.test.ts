@@ -1,5 +1,5 @@
-import { DAY_MS, DomainError, generateId, LIMITS, MINUTE_MS } from '@lidmark/domain';
-import { DEMO_LOGINS } from '../../dev/demo/logins';
+import { DAY_MS, DomainError, LIMITS, MINUTE_MS } from '@lidmark/domain';
+import { DEMO_LOGINS, DEMO_SITE_ID } from '../../dev/demo/logins';
 import { StorageError } from '../../src/services/storage/versionedJson';
 import { buildCreateItemIntent, buildCreateRecordIntent, buildUseIntent } from '../support/domain';
 import { createFakeKitchen, loadTestDevice } from '../support/sync';
@@ -13,14 +13,6 @@ function failPushesContaining(kitchen: Kitchen, text: string): void {
     }
     return sendRequest();
   });
-}
-
-/** Returns the database to its state before any push. */
-function restoreBackup({ server: { database }, batch }: Kitchen): void {
-  database.rows.records.clear();
-  database.mutationResults.clear();
-  database.writeRows({ batches: [batch] });
-  database.epoch = generateId();
 }
 
 describe('the queue', () => {
@@ -121,6 +113,21 @@ describe('a push', () => {
     expect(kitchen.server.database.rows.records.size).toBe(1);
   });
 
+  test('saves a change on Retry once its author has regained access to the site', async () => {
+    const { server, createDeviceAs } = createFakeKitchen();
+    const device = await createDeviceAs('staff');
+    await device.dispatchIntents(buildCreateRecordIntent());
+    server.updateUser(DEMO_LOGINS.staff.id, { siteIds: [] });
+    await device.syncNow();
+    expect(device.listEntryStatuses()).toEqual(['rejected']);
+    server.updateUser(DEMO_LOGINS.staff.id, { siteIds: [DEMO_SITE_ID] });
+
+    await device.sync.getState().retryEntries(device.listMutationIds());
+    await device.syncNow();
+
+    expect(server.database.rows.records.size).toBe(1);
+  });
+
   test('rejects nothing while every request draws a 500', async () => {
     const device = await createFakeKitchen().createDeviceAs('staff');
     await device.dispatchIntents(buildCreateRecordIntent());
@@ -129,44 +136,6 @@ describe('a push', () => {
     for (let cycleIndex = 0; cycleIndex < 5; cycleIndex += 1) await device.syncNow();
 
     expect([device.getFailure(), device.listEntryStatuses()]).toEqual(['server', ['pending']]);
-  });
-});
-
-describe('after a restore from a backup', () => {
-  test('the phone resends the changes that the backup lacks', async () => {
-    const kitchen = createFakeKitchen();
-    const device = await kitchen.createDeviceAs('staff');
-    await device.dispatchIntents(buildCreateRecordIntent());
-    await device.syncNow();
-    restoreBackup(kitchen);
-
-    await device.syncNow();
-
-    expect(kitchen.server.database.rows.records.size).toBe(1);
-  });
-
-  test('resent changes precede a pending change that depends on them', async () => {
-    const kitchen = createFakeKitchen();
-    const device = await kitchen.createDeviceAs('staff');
-    const original = buildCreateRecordIntent();
-    await device.dispatchIntents(original);
-    await device.syncNow();
-    const correctsId = original.payload.recordId;
-    await device.dispatchIntents({
-      type: 'record.correct',
-      payload: {
-        ...original.payload,
-        recordId: generateId(),
-        correctsId,
-        correctionReason: 'Typo',
-      },
-    });
-    restoreBackup(kitchen);
-
-    await device.syncNow();
-
-    expect(device.listEntryStatuses()).toEqual(['confirmed', 'confirmed']);
-    expect(kitchen.server.database.rows.records.size).toBe(2);
   });
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute';
-import { errorBodySchema, idSchema, LIMITS } from '../common';
+import { errorBodySchema, idSchema, LIMITS, type ErrorCode } from '../common';
 import { rowListsSchema } from './tables';
 
 export const mutationResultSchema = z.discriminatedUnion('outcome', [
@@ -8,6 +8,14 @@ export const mutationResultSchema = z.discriminatedUnion('outcome', [
   errorBodySchema.extend({ id: idSchema, outcome: z.literal('rejected'), status: z.int() }),
 ]);
 export type MutationResult = z.infer<typeof mutationResultSchema>;
+
+/**
+ * The server stores no result for these, so that the mutation can be sent again: after a restore a
+ * missing row may still arrive from another phone, and an author can regain access to a site.
+ */
+export function isTransientRejection(code: ErrorCode): boolean {
+  return code === 'not_found' || code === 'site_forbidden';
+}
 
 const serverStateSchema = z.object({
   /** Changes when the database is restored from a backup. */

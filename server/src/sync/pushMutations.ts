@@ -4,7 +4,7 @@ import {
   createRowMaps,
   DomainError,
   generateLabelCode,
-  hasErrorCode,
+  isTransientRejection,
   parseMutation,
   putRows,
   TABLE_NAMES,
@@ -87,8 +87,7 @@ function applyEntries(context: UserContext, sites: Site[], state: PushState, ent
       for (const batch of outcome.batches ?? []) state.takenLabelCodes.add(batch.labelCode);
     }
     const result = toResult(entry.id, outcome);
-    // After a restore, the missing row may still arrive from another phone.
-    if (!hasErrorCode(outcome, 'not_found')) {
+    if (result.outcome === 'applied' || !isTransientRejection(result.code)) {
       state.storedResults.set(entry.id, result);
       newResults.push(result);
     }

@@ -1,10 +1,11 @@
-import type { Site } from '@lidmark/domain';
+import { formatCount, type Site } from '@lidmark/domain';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useQueuedChanges } from '../../hooks/useQueuedChanges';
 import type { SyncFailure } from '../../stores/syncStore';
 import { spacing } from '../../theme';
-import { AppText, EmptyView, ErrorView, ProgressBar } from '../ui';
+import { AlertBanner, AppText, EmptyView, ErrorView, ProgressBar } from '../ui';
 import { FAILURE_TEXT } from './syncText';
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
@@ -13,6 +14,27 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   storage: 'needs more space on this phone. Free some, then try again.',
 };
 
+function NoSiteView() {
+  const { syncNow } = useAppRuntime();
+  const rejectedCount = useQueuedChanges().rejected.length;
+  return (
+    <>
+      {rejectedCount > 0 && (
+        <AlertBanner
+          title={`${formatCount(rejectedCount, 'change')} not saved`}
+          message="Unsaved changes stay on this phone. Once you’re back on the site, open Sync and tap Retry."
+        />
+      )}
+      <EmptyView
+        illustration="locked"
+        title="You’re not on a site yet"
+        message="Ask your manager or administrator to add you to a kitchen."
+        action={{ label: 'Check again', onPress: syncNow }}
+      />
+    </>
+  );
+}
+
 export function FirstSyncStatus({ site }: { site: Site | undefined }) {
   const { sync, replica, syncNow } = useAppRuntime();
   const failure = useStore(sync, (state) => state.failure);
@@ -20,16 +42,7 @@ export function FirstSyncStatus({ site }: { site: Site | undefined }) {
     state.site?.id === site?.id ? state.downloadProgress : 0,
   );
 
-  if (!site) {
-    return (
-      <EmptyView
-        illustration="locked"
-        title="You’re not on a site yet"
-        message="Ask your manager or administrator to add you to a kitchen."
-        action={{ label: 'Check again', onPress: syncNow }}
-      />
-    );
-  }
+  if (!site) return <NoSiteView />;
   if (failure) {
     return (
       <ErrorView

@@ -1,6 +1,6 @@
 import { formatCount } from '@lidmark/domain';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { usePendingCount } from '../../hooks/usePendingCount';
+import { getAuthorId, useQueuedChanges } from '../../hooks/useQueuedChanges';
 import { useUser } from '../../hooks/useSession';
 import { runAction } from '../../utils/runAction';
 import { AlertBanner, ConfirmSheet } from '../ui';
@@ -13,7 +13,10 @@ interface SignOutSheetProps {
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
   const { session } = useAppRuntime();
   const userId = useUser().id;
-  const pendingCount = usePendingCount();
+  const { sendable, held } = useQueuedChanges();
+  const pendingCount = [...sendable, ...held].filter(
+    (change) => getAuthorId(change) === userId,
+  ).length;
   const hasPendingChanges = pendingCount > 0;
 
   return (

@@ -4,22 +4,38 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime, useServices } from '../../hooks/useAppRuntime';
 import { useNotices } from '../../hooks/useNotices';
-import { useQueueEntries } from '../../hooks/useQueueEntries';
+import { useQueuedChanges } from '../../hooks/useQueuedChanges';
 import { TopBar } from '../ui';
-import { ALL_SAVED_MESSAGE, describeFailure, FAILURE_TEXT } from './syncText';
+import { ALL_SAVED_MESSAGE, describeFailure, describePendingCount, FAILURE_TEXT } from './syncText';
 
 const SYNC_PATH = '/sync';
 const SAVED_MESSAGE_DURATION_MS = 3000;
+// Long enough that the bar does not move the screen during an ordinary push or photo upload.
+const SLOW_SEND_THRESHOLD_MS = 5000;
 
 function openSyncScreen(): void {
   router.push(SYNC_PATH);
 }
 
-/** True for a moment after changes that a failure had delayed have all been sent. */
-function useHasJustRecovered(hasFailure: boolean, pendingCount: number): boolean {
+/** True once changes have been pending for `SLOW_SEND_THRESHOLD_MS` without a break. */
+function useIsSendingSlowly(hasPendingChanges: boolean): boolean {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    if (!hasPendingChanges) return;
+    const timeoutId = setTimeout(() => setHasTimedOut(true), SLOW_SEND_THRESHOLD_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      setHasTimedOut(false);
+    };
+  }, [hasPendingChanges]);
+  return hasPendingChanges && hasTimedOut;
+}
+
+/** True for a moment after delayed changes have all been sent. */
+function useHasJustRecovered(isDelayed: boolean, pendingCount: number): boolean {
   const [wasDelayed, setWasDelayed] = useState(false);
-  if (hasFailure && pendingCount > 0 && !wasDelayed) setWasDelayed(true);
-  const hasRecovered = wasDelayed && !hasFailure && pendingCount === 0;
+  if (isDelayed && pendingCount > 0 && !wasDelayed) setWasDelayed(true);
+  const hasRecovered = wasDelayed && !isDelayed && pendingCount === 0;
 
   useEffect(() => {
     if (!hasRecovered) return;
@@ -43,9 +59,13 @@ export function SyncBar() {
   const { sync, queue } = useAppRuntime();
   const failure = useStore(sync, (state) => state.failure);
   const hasUnreadableEntries = useStore(queue, (state) => state.unreadableChunkCount > 0);
-  const { sendable, held, rejected } = useQueueEntries();
+  const { sendable, held, rejected } = useQueuedChanges();
   const noticeCount = useNotices().length;
-  const hasJustRecovered = useHasJustRecovered(failure !== null, sendable.length);
+  const isSendingSlowly = useIsSendingSlowly(sendable.length > 0);
+  const hasJustRecovered = useHasJustRecovered(
+    failure !== null || isSendingSlowly,
+    sendable.length,
+  );
   useWarningOnIncrease(rejected.length + noticeCount);
   if (usePathname() === SYNC_PATH) return null;
 
@@ -64,6 +84,13 @@ export function SyncBar() {
           message={describeFailure(failure, sendable.length)}
           icon={FAILURE_TEXT[failure].icon}
           tone={FAILURE_TEXT[failure].tone}
+          onPress={openSyncScreen}
+        />
+      )}
+      {isSendingSlowly && !failure && (
+        <TopBar
+          message={`Sending – ${describePendingCount(sendable.length)}`}
+          icon="cloud-upload-outline"
           onPress={openSyncScreen}
         />
       )}

@@ -3,19 +3,20 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useNotices } from '../../hooks/useNotices';
-import { useQueueEntries } from '../../hooks/useQueueEntries';
-import type { QueueEntry } from '../../services/sync/queueEntry';
-import { runAction } from '../../utils/runAction';
-import { ConfirmSheet, EmptyView, GroupedList, type ListSection } from '../ui';
+import { useQueuedChanges, type PendingChange } from '../../hooks/useQueuedChanges';
+import type { QueuedChange } from '../../services/sync/groupEntries';
+import { EmptyView, GroupedList, type ListSection } from '../ui';
+import { HeldChangeRow, PendingChangeRow, PendingPhotoRow, RejectedChangeRow } from './ChangeRows';
 import { DeviceWarnings } from './DeviceWarnings';
-import { HeldEntryRow, PendingEntryRow, RejectedEntryRow } from './EntryRows';
 import { NoticeRow } from './NoticeRow';
+import { RemoveChangeSheet } from './RemoveChangeSheet';
 import { SyncStatusCard } from './SyncStatusCard';
 
-type SyncItem = Notice | QueueEntry;
+type SyncItem = Notice | PendingChange;
 
 function getItemKey(item: SyncItem): string {
-  return 'mutation' in item ? item.mutation.id : item.event.id;
+  if ('photoId' in item) return item.photoId;
+  return 'entry' in item ? item.entry.mutation.id : item.event.id;
 }
 
 function buildSection(title: string, items: readonly SyncItem[]): ListSection<SyncItem> {
@@ -26,9 +27,9 @@ export function SyncList() {
   const { sync, syncNow } = useAppRuntime();
   const hasFailure = useStore(sync, (state) => state.failure !== null);
   const notices = useNotices();
-  const visibleQueue = useQueueEntries();
-  const { sendable, held, rejected, senderIds } = visibleQueue;
-  const [entryToRemove, setEntryToRemove] = useState<QueueEntry | null>(null);
+  const changes = useQueuedChanges();
+  const { sendable, held, rejected, senderIds } = changes;
+  const [changeToRemove, setChangeToRemove] = useState<QueuedChange | null>(null);
 
   const sections = useMemo(
     () => [
@@ -42,24 +43,17 @@ export function SyncList() {
 
   const renderItem = useCallback(
     (item: SyncItem) => {
-      if (!('mutation' in item)) return <NoticeRow notice={item} />;
-      if (item.state.status === 'rejected') return <RejectedEntryRow entry={item} />;
-      if (!held.includes(item)) return <PendingEntryRow entry={item} />;
-      const canAuthorSend = senderIds.has(item.author.id);
+      if ('kind' in item) return <NoticeRow notice={item} />;
+      if ('photoId' in item) return <PendingPhotoRow photoId={item.photoId} />;
+      if (item.entry.state.status === 'rejected') return <RejectedChangeRow change={item} />;
+      if (!held.includes(item)) return <PendingChangeRow change={item} />;
+      const canAuthorSend = senderIds.has(item.entry.author.id);
       return (
-        <HeldEntryRow entry={item} canAuthorSend={canAuthorSend} onRemove={setEntryToRemove} />
+        <HeldChangeRow change={item} canAuthorSend={canAuthorSend} onRemove={setChangeToRemove} />
       );
     },
     [held, senderIds],
   );
-
-  async function handleRemove() {
-    if (!entryToRemove) return;
-    const isRemoved = await runAction(() =>
-      sync.getState().removeHeldEntry(entryToRemove.mutation.id),
-    );
-    if (isRemoved) setEntryToRemove(null);
-  }
 
   return (
     <>
@@ -70,7 +64,7 @@ export function SyncList() {
         onRefresh={syncNow}
         header={
           <>
-            <SyncStatusCard visibleQueue={visibleQueue} />
+            <SyncStatusCard changes={changes} />
             <DeviceWarnings />
           </>
         }
@@ -82,15 +76,9 @@ export function SyncList() {
           />
         }
       />
-      <ConfirmSheet
-        isOpen={entryToRemove !== null}
-        onClose={() => setEntryToRemove(null)}
-        title="Remove this change?"
-        message="It is undone on this phone and never sent. If it still needs recording, note the details and enter it under your own name."
-        confirmLabel="Remove change"
-        isDestructive
-        onConfirm={handleRemove}
-      />
+      {changeToRemove && (
+        <RemoveChangeSheet change={changeToRemove} onClose={() => setChangeToRemove(null)} />
+      )}
     </>
   );
 }

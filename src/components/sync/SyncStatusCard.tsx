@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useNow } from '../../hooks/useNow';
-import type { VisibleQueue } from '../../hooks/useQueueEntries';
+import type { QueuedChanges } from '../../hooks/useQueuedChanges';
 import { useSite } from '../../hooks/useSession';
 import type { SyncFailure } from '../../stores/syncStore';
 import { spacing, type Tone } from '../../theme';
@@ -13,7 +13,7 @@ import { ALL_SAVED_MESSAGE, describeFailure, describePendingCount, FAILURE_TEXT 
 
 function describeStatus(
   failure: SyncFailure | null,
-  { sendable, held, rejected }: VisibleQueue,
+  { sendable, held, rejected }: QueuedChanges,
 ): { title: string; icon: IconName; tone: Tone } {
   if (failure)
     return { ...FAILURE_TEXT[failure], title: describeFailure(failure, sendable.length) };
@@ -27,13 +27,13 @@ function describeStatus(
   return { title: ALL_SAVED_MESSAGE, icon: 'cloud-done-outline', tone: 'success' };
 }
 
-export function SyncStatusCard({ visibleQueue }: { visibleQueue: VisibleQueue }) {
+export function SyncStatusCard({ changes }: { changes: QueuedChanges }) {
   const { sync, replica } = useAppRuntime();
   const site = useSite();
   const now = useNow();
   const failure = useStore(sync, (state) => state.failure);
   const syncedAt = useStore(replica, (state) => state.syncedAt);
-  const { title, icon, tone } = describeStatus(failure, visibleQueue);
+  const { title, icon, tone } = describeStatus(failure, changes);
   useAnnouncement(title);
 
   return (

@@ -26,7 +26,8 @@ export const FAILURE_TEXT: Record<SyncFailure, FailureText> = {
   },
   storage: {
     title: 'Storage is full',
-    explanation: 'This phone can’t save anything new. Free some space, then tap Sync now.',
+    explanation:
+      'This phone still shows your colleagues’ changes, but can’t save anything new. Free some space, then tap Sync now.',
     icon: 'alert-circle-outline',
     tone: 'danger',
   },

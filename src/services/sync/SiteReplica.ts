@@ -62,6 +62,7 @@ export class SiteReplica {
   position = INITIAL_POSITION;
   private chunks = new ReplicaChunks();
   private hasObsoleteStorage = false;
+  private bufferedPages: PullResponse[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -77,19 +78,18 @@ export class SiteReplica {
     }
   }
 
+  /** The `since` of the next pull. */
+  getCursor(): string | undefined {
+    return this.bufferedPages.at(-1)?.cursor ?? this.position.cursor;
+  }
+
+  /** A complete replica stays in use until the last page of the one that replaces it arrives. */
   mergePage(page: PullResponse): void {
-    if (page.isReset) this.reset();
-    const draft = new RowDraft(this.rows);
-    draft.putRows(page.rows);
-    this.rows = draft.rows;
-    for (const table of TABLE_NAMES) {
-      for (const { id } of page.rows[table]) this.chunks.markRowChanged({ table, id });
-    }
-    this.position = {
-      cursor: page.cursor,
-      syncedAt: page.hasMore ? this.position.syncedAt : page.serverTime,
-      totalRowCount: page.totalRowCount ?? this.position.totalRowCount,
-    };
+    if (page.isReset) this.bufferedPages = [];
+    this.bufferedPages.push(page);
+    const isReloading = this.position.syncedAt !== null && this.bufferedPages[0]?.isReset;
+    if (isReloading && page.hasMore) return;
+    for (const bufferedPage of this.bufferedPages.splice(0)) this.applyPage(bufferedPage);
   }
 
   /** `serverTime` decides the window, so that a wrong device clock cannot drop rows. */
@@ -118,6 +118,21 @@ export class SiteReplica {
     if (emptyChunks.length > 0) {
       await this.storage.removeItems(emptyChunks.map((chunk) => this.getChunkKey(chunk)));
     }
+  }
+
+  private applyPage(page: PullResponse): void {
+    if (page.isReset) this.reset();
+    const draft = new RowDraft(this.rows);
+    draft.putRows(page.rows);
+    this.rows = draft.rows;
+    for (const table of TABLE_NAMES) {
+      for (const { id } of page.rows[table]) this.chunks.markRowChanged({ table, id });
+    }
+    this.position = {
+      cursor: page.cursor,
+      syncedAt: page.hasMore ? this.position.syncedAt : page.serverTime,
+      totalRowCount: page.totalRowCount ?? this.position.totalRowCount,
+    };
   }
 
   private getKey(name: string): string {

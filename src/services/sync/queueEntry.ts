@@ -1,8 +1,8 @@
-import type { Actor, ErrorCode, Mutation } from '@lidmark/domain';
+import { isTransientRejection, type Actor, type ErrorCode, type Mutation } from '@lidmark/domain';
 
 export type QueueEntryState =
-  /** Waiting to be pushed. */
-  | { status: 'pending' }
+  /** Waiting to be pushed. With `isResend`, the server had applied it before a restore. */
+  | { status: 'pending'; isResend?: true }
   /** Applied by the server; the replica shows it once a later pull completes. */
   | { status: 'acknowledged'; epoch: string; acknowledgedAt: number }
   /** In the replica. Kept for 7 days, to be resent if the server is restored from a backup. */
@@ -23,14 +23,24 @@ export function isPending(entry: QueueEntry): boolean {
   return entry.state.status === 'pending';
 }
 
-/** True while the screens show the entry's effect on top of the server's rows. */
-export function isOverlaid({ state }: QueueEntry): boolean {
-  return state.status === 'pending' || state.status === 'acknowledged';
+export function isResend({ state }: QueueEntry): boolean {
+  return state.status === 'pending' && state.isResend === true;
+}
+
+/**
+ * True while the screens show the entry's effect on top of the server's rows. A resend can be days
+ * old, so showing it could undo a later edit that the backup holds.
+ */
+export function isOverlaid(entry: QueueEntry): boolean {
+  return (isPending(entry) && !isResend(entry)) || entry.state.status === 'acknowledged';
 }
 
 /** The server stores no outcome for these rejections, so sending the entry again can succeed. */
 export function isRetryable({ state }: QueueEntry): boolean {
-  return state.status === 'rejected' && ['server_error', 'not_found'].includes(state.code);
+  return (
+    state.status === 'rejected' &&
+    (state.code === 'server_error' || isTransientRejection(state.code))
+  );
 }
 
 export function getAcknowledgedEpoch({ state }: QueueEntry): string | undefined {

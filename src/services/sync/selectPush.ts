@@ -5,7 +5,7 @@ import {
   type Mutation,
   type RowReference,
 } from '@lidmark/domain';
-import { isPending, type QueueEntry } from './queueEntry';
+import { isPending, isResend, type QueueEntry } from './queueEntry';
 
 // One UTF-16 code unit takes at most 3 bytes of UTF-8; the margin covers the envelope.
 const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.jsonBodyBytes / 3) - 1000;
@@ -22,7 +22,8 @@ function listRequiredRows(mutation: Mutation): RowReference[] {
 
 /**
  * Splits the pending entries. An entry is held while its author cannot send, and so is every later
- * entry that needs a row which a held entry writes.
+ * entry that needs a row which a held entry writes. A resend holds no others, since the backup
+ * usually has its effect.
  */
 export function partitionPendingEntries(
   entries: readonly QueueEntry[],
@@ -39,6 +40,7 @@ export function partitionPendingEntries(
       sendable.push(entry);
     } else {
       held.push(entry);
+      if (isResend(entry)) continue;
       for (const row of listWrittenRows(entry.mutation)) heldRowKeys.add(toRowKey(row));
     }
   }

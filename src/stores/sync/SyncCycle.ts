@@ -1,7 +1,8 @@
 import { hasErrorCode } from '@lidmark/domain';
 import { NetworkError } from '../../services/api/Api';
+import { StorageError } from '../../services/storage/versionedJson';
 import { getSyncTarget } from '../sessionStore';
-import { pullReplica } from './pullReplica';
+import { pullReplica, type PullResult } from './pullReplica';
 import { QueuePusher } from './QueuePusher';
 import type { SyncContext } from './SyncContext';
 
@@ -20,38 +21,44 @@ export class SyncCycle {
     try {
       await this.pusher.pushQueue();
     } catch (error) {
-      // A push that the server cannot process must not keep other people's changes away.
-      if (!(error instanceof NetworkError)) await this.pullOpenSite();
+      // A push that the server or storage refuses must not block other people's changes.
+      if (!(error instanceof NetworkError)) await this.pullChanges();
       throw error;
     }
-    const hasRequeuedEntries = await this.pullOpenSite();
+    const result = await this.pullChanges();
+    if (result?.hasRequeuedEntries) await this.runCycle();
+  }
+
+  private async pullChanges(): Promise<PullResult | null> {
+    const result = await this.pullOpenSite();
     await this.refreshStaleAccounts();
-    if (hasRequeuedEntries) await this.runCycle();
+    if (result && !result.isStored) throw new StorageError('Storing the pulled rows failed');
+    return result;
   }
 
   private markAccountsStale(): void {
     for (const { user } of this.context.session.getState().accounts) this.staleUserIds.add(user.id);
   }
 
-  private async pullOpenSite(): Promise<boolean> {
+  private async pullOpenSite(): Promise<PullResult | null> {
     const { session, replica } = this.context;
     const target = getSyncTarget(session.getState(), replica.getState().site?.id);
     if (!target) {
       // With no pull to report the account version, only the accounts themselves show a change.
       this.markAccountsStale();
-      return false;
+      return null;
     }
     const { account, site } = target;
-    if (replica.getState().site?.id !== site.id) return false;
+    if (replica.getState().site?.id !== site.id) return null;
 
     try {
       const result = await pullReplica(this.context, account.user.id, site.id);
       if (result && result.accountVersion !== account.version) this.markAccountsStale();
-      return result?.hasRequeuedEntries ?? false;
+      return result;
     } catch (error) {
       if (!hasErrorCode(error, 'site_forbidden', 'password_change_required')) throw error;
       this.markAccountsStale();
-      return false;
+      return null;
     }
   }
 

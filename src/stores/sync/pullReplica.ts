@@ -19,6 +19,8 @@ export interface PullResult {
   accountVersion: string;
   /** True when a restore made entries pending again. */
   hasRequeuedEntries: boolean;
+  /** False when storage refused the rows, which are then shown from memory. */
+  isStored: boolean;
 }
 
 /** Pulls every page of the open replica. Resolves to null when the user left the site meanwhile. */
@@ -29,6 +31,7 @@ export async function pullReplica(
 ): Promise<PullResult | null> {
   const { session, replica, sendTimedRequest } = context;
   let hasRequeuedEntries = false;
+  let isStored: boolean;
   let page: PullResponse;
   do {
     const since = replica.getState().cursor;
@@ -38,9 +41,12 @@ export async function pullReplica(
         .authorizedApi.callRoute(userId, 'pullChanges', { query: { siteId, since } }),
     );
     if (await requeueAfterRestore(context, userId, page.epoch)) hasRequeuedEntries = true;
-    if (!(await replica.getState().mergePage(siteId, since, page))) return null;
+    const outcome = await replica.getState().mergePage(siteId, since, page);
+    if (outcome === 'skipped') return null;
+    isStored = outcome === 'stored';
   } while (page.hasMore);
 
-  await confirmEntries(context, siteId, page.serverTime);
-  return { accountVersion: page.accountVersion, hasRequeuedEntries };
+  // After a restart, only the overlay can show an entry whose rows were not stored.
+  if (isStored) await confirmEntries(context, siteId, page.serverTime);
+  return { accountVersion: page.accountVersion, hasRequeuedEntries, isStored };
 }

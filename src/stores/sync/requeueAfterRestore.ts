@@ -25,7 +25,7 @@ export async function requeueAfterRestore(
   const hasRequeued = await context.queue.getState().updateEntries((entry) => {
     const isFromOtherEpoch = (getAcknowledgedEpoch(entry) ?? epoch) !== epoch;
     return isFromOtherEpoch && siteIds.has(entry.mutation.siteId)
-      ? { status: 'pending' }
+      ? { status: 'pending', isResend: true }
       : undefined;
   });
   if (hasRequeued) context.replica.getState().rebuildRows();

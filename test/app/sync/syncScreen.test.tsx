@@ -1,9 +1,27 @@
-import { DAY_MS, MINUTE_MS, type Role } from '@lidmark/domain';
+import { DAY_MS } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
-import { DEMO_LOGINS, DEMO_SECOND_SITE_ID, DEMO_SITE_ID } from '../../../dev/demo/logins';
+import { DEMO_LOGINS, DEMO_SECOND_SITE_ID } from '../../../dev/demo/logins';
 import { NetworkError } from '../../../src/services/api/Api';
 import { loadAppRuntime } from '../../../src/stores/appRuntime';
-import { createTestBatch, createTestItem } from '../../support/domain/rowBuilders';
+import {
+  advanceTimers,
+  createTestBackend,
+  pressButton,
+  renderApp,
+  renderAppAs,
+  restartApp,
+  runInApp,
+} from '../../support/app';
+import {
+  dispatchInApp,
+  goOffline,
+  handOverToManager,
+  loseConflict,
+  printNewBatch,
+  renderKitchen,
+  saveRecordWithStalledPhoto,
+} from '../../support/app/syncSteps';
+import { DEMO_TIME } from '../../support/demoTime';
 import {
   buildCreateItemIntent,
   buildDiscardIntent,
@@ -11,47 +29,6 @@ import {
   buildSuccessorIntent,
   buildUseIntent,
 } from '../../support/domain/intents';
-import {
-  advanceTimers,
-  createTestBackend,
-  loadDeviceAs,
-  pressButton,
-  renderApp,
-  renderAppAs,
-  restartApp,
-  runInApp,
-  type TestApp,
-} from '../../support/app';
-import { DEMO_TIME } from '../../support/demoTime';
-import { dispatchIntents } from '../../support/sync/testDevice';
-
-async function renderKitchen(role: Role, initialUrl = '/more') {
-  const backend = createTestBackend();
-  const item = createTestItem({ siteId: DEMO_SITE_ID });
-  const batch = createTestBatch(item, { preparedAt: DEMO_TIME });
-  backend.server.database.writeRows({ items: [item], batches: [batch] });
-  return { batch, app: await renderAppAs(role, { backend, initialUrl }) };
-}
-
-type Intent = Parameters<typeof dispatchIntents>[1];
-
-function dispatchInApp(app: TestApp, intent: Intent): Promise<void> {
-  return runInApp(() => dispatchIntents(app.runtime, intent));
-}
-
-function goOffline(app: TestApp): Promise<void> {
-  return runInApp(() => app.services.network.setCondition('offline'));
-}
-
-/** The manager's `winner` is earlier than the app's `loser`, and arrives after it. */
-async function loseConflict(app: TestApp, loser: Intent, winner: Intent): Promise<void> {
-  const otherPhone = await loadDeviceAs('manager', app.backend);
-  await dispatchIntents(otherPhone, winner);
-  app.clock.advanceTime(MINUTE_MS);
-  await dispatchInApp(app, loser);
-  await otherPhone.syncNow();
-  await app.syncNow();
-}
 
 describe('the bar', () => {
   test('counts the changes made offline', async () => {
@@ -62,6 +39,35 @@ describe('the bar', () => {
     await dispatchInApp(app, buildUseIntent(batch.id, 1));
 
     expect(screen.getByText('Offline – 2 changes pending')).toBeOnTheScreen();
+  });
+
+  test('counts a new batch and its labels as one change', async () => {
+    const { app, item } = await renderKitchen('staff');
+    await goOffline(app);
+
+    await printNewBatch(app, item);
+
+    expect(screen.getByText('Offline – 1 change pending')).toBeOnTheScreen();
+  });
+
+  test('counts a record and its photo as one change', async () => {
+    const { app } = await renderKitchen('staff');
+    await goOffline(app);
+
+    await saveRecordWithStalledPhoto(app);
+
+    expect(screen.getByText('Offline – 1 change pending')).toBeOnTheScreen();
+  });
+
+  test('shows a change whose request has hung for 5 s', async () => {
+    const { app, batch } = await renderKitchen('staff');
+    await runInApp(() => app.services.network.setCondition('stalled'));
+    await dispatchInApp(app, buildUseIntent(batch.id, 1));
+    expect(screen.queryByText(/pending/)).toBeNull();
+
+    await advanceTimers(5000);
+
+    expect(screen.getByText('Sending – 1 change pending')).toBeOnTheScreen();
   });
 
   test('shows "All changes saved" briefly after reconnecting', async () => {
@@ -146,10 +152,7 @@ describe('the Sync screen', () => {
     const { app, batch } = await renderKitchen('staff');
     await goOffline(app);
     await dispatchInApp(app, buildUseIntent(batch.id, 1));
-    const session = app.runtime.session.getState();
-    await runInApp(() => session.signOut(DEMO_LOGINS.staff.id));
-    app.services.network.setCondition('online');
-    await runInApp(() => session.signIn(DEMO_LOGINS.manager));
+    await handOverToManager(app);
 
     await pressButton('1 change on hold');
     expect(screen.getByText(/^Waiting for Tom Ward/)).toBeOnTheScreen();
@@ -157,6 +160,29 @@ describe('the Sync screen', () => {
     await pressButton('Remove change');
 
     expect(app.runtime.replica.getState().rows.batches.get(batch.id)?.remaining).toBe(4);
+  });
+
+  test('removes a held batch together with its labels', async () => {
+    const { app, item } = await renderKitchen('staff');
+    await goOffline(app);
+    await printNewBatch(app, item);
+    await handOverToManager(app);
+
+    await pressButton('1 change on hold');
+    await pressButton('Remove');
+    expect(screen.getByText('Its labels will stop scanning')).toBeOnTheScreen();
+    await pressButton('Remove change');
+
+    expect(app.runtime.queue.getState().entries).toEqual([]);
+  });
+
+  test('lists a photo that is still uploading after its record was sent', async () => {
+    const { app } = await renderKitchen('staff', '/sync');
+
+    await saveRecordWithStalledPhoto(app);
+
+    expect(screen.getByText('Photo for Freezer')).toBeOnTheScreen();
+    expect(screen.queryByText('All changes saved')).toBeNull();
   });
 
   test('shows that the clock is wrong', async () => {
@@ -173,6 +199,15 @@ test('sign-out warns about pending changes', async () => {
   const { app, batch } = await renderKitchen('staff', '/settings');
   await goOffline(app);
   await dispatchInApp(app, buildUseIntent(batch.id, 1));
+
+  await pressButton(/^Sign out/);
+
+  expect(screen.getByText('1 change not sent yet')).toBeOnTheScreen();
+});
+
+test('sign-out warns about a photo that is still uploading', async () => {
+  const { app } = await renderKitchen('staff', '/settings');
+  await saveRecordWithStalledPhoto(app);
 
   await pressButton(/^Sign out/);
 
@@ -207,6 +242,16 @@ describe('the first sync', () => {
     await pressButton('Retry');
 
     expect(app.getPathname()).toBe('/');
+  });
+
+  test('tells a user who lost their last site that a change was not saved', async () => {
+    const { app, batch } = await renderKitchen('staff');
+    app.server.updateUser(DEMO_LOGINS.staff.id, { siteIds: [] });
+
+    await dispatchInApp(app, buildUseIntent(batch.id, 1));
+
+    expect(screen.getByText('You’re not on a site yet')).toBeOnTheScreen();
+    expect(screen.getByText('1 change not saved')).toBeOnTheScreen();
   });
 
   test('explains that a user has no site', async () => {
