@@ -17,7 +17,9 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   orientation: 'default',
+  // Both settings are applied by expo-system-ui.
   userInterfaceStyle: 'light',
+  backgroundColor: BACKGROUND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

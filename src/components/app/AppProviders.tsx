@@ -12,17 +12,19 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-/** Keeps the splash screen up until the fonts and the device's stored state have loaded. */
+/** Hides the splash screen once the fonts and the device's stored state have loaded. */
 export function AppProviders({ services, children }: AppProvidersProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { runtime, hasFailed, retryLoading } = useLoadedRuntime(services);
 
-  // When loading succeeds, expo-router hides the splash screen with its first route.
+  // Without the bundled fonts the app still works, in the system font.
+  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
+
   useEffect(() => {
-    if (hasFailed) SplashScreen.hide();
-  }, [hasFailed]);
+    if (isReady || hasFailed) SplashScreen.hide();
+  }, [isReady, hasFailed]);
 
   if (hasFailed) return <CrashView onRetry={retryLoading} />;
-  if (!runtime || !(areFontsLoaded || fontError)) return null;
+  if (!isReady) return null;
   return <AppRuntimeContext value={runtime}>{children}</AppRuntimeContext>;
 }
