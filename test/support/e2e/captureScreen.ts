@@ -1,18 +1,23 @@
 import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { findSmallTargets } from './findSmallTargets';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 
 /** These rules concern web documents and keyboards, and have no counterpart on a phone. */
 const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'aria-hidden-focus'];
 
-/** Writes `screenshots/<viewport>/<name>.png` and fails the test on serious axe-core findings. */
+/**
+ * Writes `screenshots/<viewport>/<name>.png`. Fails the test on serious axe-core findings and on
+ * touch targets below the minimum size.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const viewportName = test.info().project.name.replace('screenshots-', '');
   await waitUntilLayoutIsStable(page);
   await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, viewportName, `${name}.png`) });
   expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+  expect.soft(await findSmallTargets(page), `Touch targets of ${name}`).toEqual([]);
 }
 
 /** Waits for fonts, and until no element has moved for 10 frames. A spinner ends it after 120. */
