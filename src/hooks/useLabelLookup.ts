@@ -54,7 +54,7 @@ export function useLabelLookup(onFound: () => void) {
   /** Leaves the lookup locked until the screen regains focus. */
   function openScannedBatch(batch: Batch): void {
     if (!navigation.isFocused()) return;
-    const batchId = getScanTargetId(batch);
+    const batchId = getScanTargetId(batch, replica.getState().rows.batches);
     if (batchId !== batch.id) {
       showToast({ tone: 'warning', message: 'This tub was labelled twice. Go by this batch.' });
     }

@@ -5,15 +5,12 @@ import {
   type BatchDraft,
   type MutationIntent,
 } from '@lidmark/domain';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { showToast } from '../utils/showToast';
 import { useServices } from './useAppRuntime';
 import { useDispatch } from './useDispatch';
 import { usePrintLabels } from './usePrintLabels';
 import { useDatingRules } from './useRows';
-
-/** A call this soon after the previous one started or ended is the second half of a double tap. */
-const DOUBLE_TAP_MS = 500;
 
 function describeDrafts([first, ...others]: readonly BatchDraft[]): string {
   if (first && others.length === 0) return getSubjectFields(first.subject).name;
@@ -33,22 +30,9 @@ export function usePrintNewBatches(): (drafts: readonly BatchDraft[]) => Promise
   const rules = useDatingRules();
   const printLabels = usePrintLabels();
   const dispatch = useDispatch();
-  const lockTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  // A button's busy state is not enough, since the printer may answer between the two taps. Nor is
-  // comparing times: the render after the first tap can delay the handling of the second.
-  const lockBriefly = useCallback(() => {
-    clearTimeout(lockTimeoutRef.current);
-    lockTimeoutRef.current = setTimeout(() => {
-      lockTimeoutRef.current = undefined;
-    }, DOUBLE_TAP_MS);
-  }, []);
 
   return useCallback(
     async (drafts) => {
-      if (lockTimeoutRef.current !== undefined) return false;
-      lockBriefly();
-
       const now = services.getCurrentTime();
       const intents = drafts.map((draft) => buildDraftIntent(draft, now, rules));
       const labels = intents.map(({ payload }) => ({
@@ -56,7 +40,6 @@ export function usePrintNewBatches(): (drafts: readonly BatchDraft[]) => Promise
         copies: payload.containerCount,
       }));
       const { isSaved, isPrinted, writtenCount } = await printLabels({ intents, labels });
-      if (isSaved) lockBriefly();
 
       async function undoPrint() {
         if (!(await dispatch(...labels.map(({ batchId }) => buildUndoIntent(batchId))))) return;
@@ -73,6 +56,6 @@ export function usePrintNewBatches(): (drafts: readonly BatchDraft[]) => Promise
       }
       return isSaved;
     },
-    [services, rules, printLabels, dispatch, lockBriefly],
+    [services, rules, printLabels, dispatch],
   );
 }

@@ -34,7 +34,8 @@ export type PrintRefusal =
 export type PrintOutcome =
   | { status: 'refused'; refusal: PrintRefusal }
   | {
-      status: 'printed' | 'failed';
+      /** `skipped` when none of the order's batches is active any more. */
+      status: 'printed' | 'failed' | 'skipped';
       writtenCount: number;
       /** False when the labels were written but their print count could not be stored. */
       isCountStored: boolean;
@@ -139,7 +140,7 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
 
         const scope = { actor: account.user, siteId: site.id };
         const rows = dispatcher.previewMutations(scope, intents);
-        const labels = prepareLabels(rows, account, site, requests);
+        const labels = prepareLabels(rows, account, site, requests, getCurrentTime());
         const built = buildJobs(labels, config);
         if (!('jobs' in built)) return refuseOrder({ reason: 'labelTooSmall', ...built });
 
@@ -152,7 +153,7 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
         };
         if (labels.length > 0) transfers.add(transfer);
         setFailedLabels(subtractCopies(get().failedLabels, requests));
-        if (labels.length === 0) return { status: 'printed', writtenCount: 0, isCountStored: true };
+        if (labels.length === 0) return { status: 'skipped', writtenCount: 0, isCountStored: true };
 
         publishProgress();
         const { writtenCount, fault } = await printer.printJobs(config, built.jobs, (count) => {

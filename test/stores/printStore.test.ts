@@ -1,4 +1,10 @@
-import { buildItemUpdate, listMissingAllergens, toActor } from '@lidmark/domain';
+import {
+  buildItemUpdate,
+  DAY_MS,
+  listMissingAllergens,
+  toActor,
+  type Allergen,
+} from '@lidmark/domain';
 import { createDemoServer } from '../../dev/demo/createDemoServer';
 import { DEMO_LOGINS, DEMO_SITE_ID } from '../../dev/demo/logins';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
@@ -26,15 +32,25 @@ async function createPhone() {
   const printOrder = (order: PrintOrder) =>
     runtime.print.getState().printLabels(account, site, order);
   const listFailedLabels = () => runtime.print.getState().failedLabels;
+  const listBatches = () => [...runtime.replica.getState().rows.batches.values()];
+  const getItem = () => runtime.replica.getState().rows.items.get(ITEM.id);
+  const scope = { actor: toActor(account.user), siteId: site.id };
   return {
     ...services,
+    clock,
     services,
     runtime,
     printOrder,
     listFailedLabels,
     retryLabels: () => printOrder({ labels: listFailedLabels() }),
-    listBatches: () => [...runtime.replica.getState().rows.batches.values()],
-    scope: { actor: toActor(account.user), siteId: site.id },
+    listBatches,
+    scope,
+    setAllergens: (allergens: Allergen[]) =>
+      runtime.dispatcher.dispatchMutations(scope, [
+        { type: 'item.update', payload: buildItemUpdate(ITEM, { ...ITEM, allergens }) },
+      ]),
+    listMissingAllergens: () =>
+      listBatches().flatMap((batch) => listMissingAllergens(batch, getItem())),
   };
 }
 
@@ -127,19 +143,37 @@ test('keeps the allergen warning until every corrected label is written', async 
   const phone = await createPhone();
   const { batchId, ...order } = buildOrder(3);
   await phone.printOrder(order);
-  const item = { ...ITEM, allergens: [...ITEM.allergens, 'soya' as const] };
-  await phone.runtime.dispatcher.dispatchMutations(phone.scope, [
-    { type: 'item.update', payload: buildItemUpdate(ITEM, item) },
-  ]);
-  const listMissing = () =>
-    phone.listBatches().flatMap((batch) => listMissingAllergens(batch, item));
+  await phone.setAllergens(['celery', 'soya']);
   phone.printer.setMode({ failAfterJobs: 2 });
 
   await phone.printOrder({ labels: [{ batchId, copies: 3, isCorrection: true }] });
-  expect(listMissing()).toEqual(['soya']);
+  expect(phone.listMissingAllergens()).toEqual(['soya']);
   await phone.retryLabels();
 
-  expect(listMissing()).toEqual([]);
+  expect(phone.listMissingAllergens()).toEqual([]);
+});
+
+test('keeps the warning for an allergen that was added in the middle of a correction', async () => {
+  const phone = await createPhone();
+  const { batchId, ...order } = buildOrder(3);
+  await phone.printOrder(order);
+  await phone.setAllergens(['celery', 'soya']);
+  phone.printer.setMode({ failAfterJobs: 2 });
+  await phone.printOrder({ labels: [{ batchId, copies: 3, isCorrection: true }] });
+  await phone.setAllergens(['celery', 'milk', 'soya']);
+
+  await phone.retryLabels();
+
+  expect(phone.listMissingAllergens()).toEqual(['milk']);
+});
+
+test('does not retry the labels of a batch that has expired meanwhile', async () => {
+  const { phone } = await createPhoneWithFailedOrder(3);
+  phone.clock.advanceTime(4 * DAY_MS);
+
+  const { status } = await phone.retryLabels();
+
+  expect({ status, jobs: phone.printer.jobs }).toEqual({ status: 'skipped', jobs: [] });
 });
 
 test('reports the number of written labels while it prints', async () => {

@@ -42,6 +42,17 @@ export function getStageShelfLife(item: CatalogItem, stage: BatchStage | null): 
   return item[`${stage}ShelfLifeMinutes`];
 }
 
+function getSuccessorShelfLife(
+  parent: Batch,
+  item: CatalogItem,
+  action: SuccessorAction,
+): number | null {
+  if (action !== 'reprinted') return getStageShelfLife(item, action);
+  // An item that is now frozen has a shelf life that does not hold for its older, chilled batches.
+  if (parent.stage === null && parent.storage !== item.storage) return null;
+  return getStageShelfLife(item, parent.stage);
+}
+
 /** Returns the expiry of the batch that `action` makes from `parent` at `preparedAt`. */
 export function calculateSuccessorExpiry(
   parent: Batch,
@@ -50,7 +61,7 @@ export function calculateSuccessorExpiry(
   preparedAt: number,
   rules: DatingRules,
 ): number {
-  const shelfLifeMinutes = getStageShelfLife(item, action === 'reprinted' ? parent.stage : action);
+  const shelfLifeMinutes = getSuccessorShelfLife(parent, item, action);
   const freshExpiry =
     shelfLifeMinutes === null ? null : calculateExpiry(preparedAt, shelfLifeMinutes, rules);
 

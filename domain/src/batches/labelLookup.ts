@@ -19,7 +19,12 @@ export function findBatchByLabelCode(
   return undefined;
 }
 
-/** Returns the id of the batch that a scan opens: the winner's, if `batch` lost a reprint race. */
-export function getScanTargetId(batch: Batch): string {
-  return batch.inheritedState?.replacedById ?? batch.id;
+/**
+ * Returns the id of the batch that a scan opens: the winner's, if `batch` lost a race to the same
+ * action. After different actions, such as a thaw and a reprint, the winner's expiry can be far
+ * too late for the food under the losing label.
+ */
+export function getScanTargetId(batch: Batch, batches: ReadonlyMap<string, Batch>): string {
+  const winner = batches.get(batch.inheritedState?.replacedById ?? '');
+  return winner?.stage === batch.stage ? winner.id : batch.id;
 }

@@ -54,3 +54,8 @@ export function listMissingAllergens(batch: Batch, item: CatalogItem | undefined
   if (addedAllergens.length === 0) return addedAllergens;
   return subtractAllergens(addedAllergens, getLabelledAllergens(batch));
 }
+
+/** True when a label went out with a later expiry than the batch was given at sync. */
+export function hasLateLabel({ events, expiresAt }: Batch): boolean {
+  return events.some(({ printedExpiresAt = expiresAt }) => printedExpiresAt > expiresAt);
+}

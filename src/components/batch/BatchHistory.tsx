@@ -1,5 +1,6 @@
 import { formatQuantity, type Batch, type SiteZone } from '@lidmark/domain';
 import { useNow } from '../../hooks/useNow';
+import { useRow } from '../../hooks/useRows';
 import { usePersonNames } from '../../hooks/useSession';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { ListGroup, ListItem, SectionHeader } from '../ui';
@@ -12,6 +13,7 @@ export function BatchHistory({ batch, zone }: { batch: Batch; zone: SiteZone }) 
   const now = useNow();
   const getPersonName = usePersonNames();
   const { parentId } = batch;
+  const parent = useRow('batches', parentId ?? undefined);
 
   function describeAuthor(at: number, userId: string): string {
     return `${formatDayAndTime(at, now, zone)} · ${getPersonName(userId)}`;
@@ -38,7 +40,7 @@ export function BatchHistory({ batch, zone }: { batch: Batch; zone: SiteZone }) 
         {parentId !== null && (
           <ListItem
             icon="git-branch-outline"
-            title={`${describeOrigin(batch)} from an earlier batch`}
+            title={`${describeOrigin(batch, parent)} from an earlier batch`}
             subtitle={describeAuthor(batch.createdAt, batch.createdBy)}
             onPress={() => openBatch(parentId)}
           />

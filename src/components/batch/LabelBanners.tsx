@@ -4,6 +4,7 @@ import {
   formatAllergens,
   formatCount,
   getBatchStatus,
+  hasLateLabel,
   isBatchOpen,
   listCorrectedAllergens,
   listMissingAllergens,
@@ -51,6 +52,14 @@ export function LabelBanners({ batch, item, canPrint }: BatchWithItem & { canPri
           tone="warning"
           title={`Older labels are missing ${formatAllergens(correctedAllergens)}`}
           message="Corrected labels were printed. Check that this container has one."
+        />
+      )}
+      {isBatchOpen(batch) && hasLateLabel(batch) && (
+        <AlertBanner
+          tone="warning"
+          icon="time"
+          title="The label may show a later use-by"
+          message="The shelf life changed while it was being printed. Go by the use-by below."
         />
       )}
       {isPrintable && !isPrintPending && unprintedCount > 0 && missingAllergens.length === 0 && (

@@ -10,6 +10,8 @@ import {
   type FinalState,
   type SiteZone,
 } from '@lidmark/domain';
+import { useStore } from 'zustand';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useNow } from '../../hooks/useNow';
 import { useRows } from '../../hooks/useRows';
 import { usePersonNames } from '../../hooks/useSession';
@@ -29,6 +31,15 @@ function FinalStateBanner({ batch, finalState, zone }: FinalStateBannerProps) {
   const closure = `${formatDayAndTime(at, useNow(), zone)} by ${usePersonNames()(userId)}`;
   const conflictNote = batch.inheritedState ? ' That was before this label was made.' : '';
 
+  if (replacedById !== null && batch.inheritedState) {
+    return (
+      <AlertBanner
+        title="This food was labelled twice"
+        message={`It had already been relabelled ${closure}. Compare both labels and go by the earlier use-by.`}
+        action={{ label: 'Open the other batch', onPress: () => openBatch(replacedById) }}
+      />
+    );
+  }
   if (replacedById !== null) {
     return (
       <AlertBanner
@@ -65,6 +76,7 @@ export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: Site
   const now = useNow();
   const batches = useRows('batches');
   const coolingLogs = useRows('coolingLogs');
+  const isClockWrong = useStore(useAppRuntime().isClockWrong, (state) => state.value);
   const { expiresAt } = batch;
   const finalState = getFinalState(batch);
   if (finalState) return <FinalStateBanner batch={batch} finalState={finalState} zone={zone} />;
@@ -80,6 +92,16 @@ export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: Site
         icon="thermometer"
         title="Failed its cooling check"
         message="Ask a manager before you use it."
+      />
+    );
+  }
+  if (isClockWrong) {
+    return (
+      <AlertBanner
+        tone="warning"
+        icon="time"
+        title="This phone’s clock is wrong"
+        message="It can’t tell if this is in date. Check the use-by against the kitchen clock."
       />
     );
   }

@@ -48,6 +48,11 @@ export function UseByChange({ batch, item, action }: BatchWithItem & { action: S
           This is its final use-by. A reprint can’t go past it.
         </AppText>
       )}
+      {action === 'reprinted' && batch.isExpiryOverridden && expiresAt > batch.expiresAt && (
+        <AppText variant="caption" color="warning" align="center">
+          The old use-by was set by hand. Find out why before you extend it.
+        </AppText>
+      )}
     </Card>
   );
 }

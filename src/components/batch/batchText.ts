@@ -53,8 +53,10 @@ export function describeRemaining({ itemNameSnapshot, remaining, unit }: Batch):
   return `${itemNameSnapshot} · ${formatQuantity(remaining, unit)} left`;
 }
 
-/** Names how a batch was made. A reprint keeps its stage, so only a first label can name one. */
-export function describeOrigin({ source, parentId, stage, reprintCount }: Batch): string {
+/** Names how a batch was made. Without `parent`, any reprint in its lineage counts as its own. */
+export function describeOrigin(batch: Batch, parent: Batch | undefined): string {
+  const { source, parentId, stage, reprintCount } = batch;
   if (parentId === null) return source === 'delivery' ? 'Received' : 'Prepared';
-  return stage !== null && reprintCount === 0 ? STAGE_NAMES[stage] : 'Relabelled';
+  const isReprint = reprintCount > (parent?.reprintCount ?? 0);
+  return stage === null || isReprint ? 'Relabelled' : STAGE_NAMES[stage];
 }

@@ -6,7 +6,7 @@ import { isOutstanding, RecallRow } from './RecallRow';
 
 interface RecallEntry {
   batch: Batch;
-  isSuccessor: boolean;
+  parent: Batch | undefined;
 }
 
 type StatusByBatchId = ReadonlyMap<string, DiscardStatus>;
@@ -38,7 +38,10 @@ function buildSections(
       .map((lineage, lineageIndex) => ({
         key: lineage[0].id,
         title: lineageIndex === 0 ? title : undefined,
-        items: lineage.map((batch, index) => ({ batch, isSuccessor: index > 0 })),
+        items: lineage.map((batch) => ({
+          batch,
+          parent: lineage.find(({ id }) => id === batch.parentId),
+        })),
       })),
   );
 }

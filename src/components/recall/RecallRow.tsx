@@ -19,8 +19,8 @@ import { AppText, Icon, ListItem, StatusBadge } from '../ui';
 
 interface RecallRowProps {
   batch: Batch;
-  /** True when the row of the batch that it was made from is above it. */
-  isSuccessor: boolean;
+  /** The batch that it was made from, when that has a row above it. */
+  parent: Batch | undefined;
   discardStatus: DiscardStatus | undefined;
 }
 
@@ -52,11 +52,12 @@ function describeOutcomes(batch: Batch): string {
 }
 
 export const RecallRow = memo(function RecallRow(props: RecallRowProps) {
-  const { batch, isSuccessor, discardStatus } = props;
+  const { batch, parent, discardStatus } = props;
+  const isSuccessor = parent !== undefined;
   const now = useNow();
   const currentSite = useSite();
   const site = useAccount().sites.find(({ id }) => id === batch.siteId) ?? currentSite;
-  const origin = `${describeOrigin(batch)} ${formatDay(batch.createdAt, now, site)}`;
+  const origin = `${describeOrigin(batch, parent)} ${formatDay(batch.createdAt, now, site)}`;
   const supplier = [batch.supplierName, batch.supplierCode].filter(Boolean).join(' · ');
   const lines = [
     `${site.name} · ${STORAGE_NAMES[batch.storage]}`,

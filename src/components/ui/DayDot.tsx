@@ -3,6 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, fonts, radius, sizes, weekdayColors } from '../../theme';
 
 const MAX_WEEKDAY_DISTANCE = 6;
+/** Beyond this many days, a day and month could be read as a date close to today. */
+const MAX_DAY_AND_MONTH_DISTANCE = 300;
 
 interface DayDotProps {
   /** `YYYY-MM-DD` in site time, as is `today`. */
@@ -11,20 +13,25 @@ interface DayDotProps {
   size?: number;
 }
 
-/** Shows the weekday in its colour, or the date when a weekday would be ambiguous. */
+/**
+ * Shows the weekday in its colour for today and the next six days, and otherwise the date. A past
+ * weekday would be read as the coming one.
+ */
 export function DayDot({ date, today, size = sizes.dayDot }: DayDotProps) {
-  const isWithinWeek = Math.abs(countCalendarDays(today, date)) <= MAX_WEEKDAY_DISTANCE;
+  const dayCount = countCalendarDays(today, date);
+  const isWithinWeek = dayCount >= 0 && dayCount <= MAX_WEEKDAY_DISTANCE;
+  const needsYear = Math.abs(dayCount) > MAX_DAY_AND_MONTH_DISTANCE;
   const weekday = isWithinWeek ? weekdayColors[getWeekdayIndex(date)] : undefined;
   const text = weekday
     ? formatCalendarDate(date, 'EEE')
-    : formatCalendarDate(date, 'd MMM').replace(' ', '\n');
+    : formatCalendarDate(date, needsYear ? 'MMM yyyy' : 'd MMM').replace(' ', '\n');
   const fontSize = Math.round(size * (weekday ? 0.31 : 0.28));
 
   return (
     <View
       accessible
       role="img"
-      aria-label={formatCalendarDate(date, 'EEEE d MMMM')}
+      aria-label={formatCalendarDate(date, needsYear ? 'EEEE d MMMM yyyy' : 'EEEE d MMMM')}
       style={[
         styles.dot,
         { width: size, height: size, backgroundColor: weekday?.fill ?? colors.surface },

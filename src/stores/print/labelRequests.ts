@@ -2,8 +2,9 @@ import {
   buildLabelLayout,
   buildLabelZpl,
   getBatchLabelContent,
-  isBatchOpen,
+  getBatchStatus,
   type Account,
+  type Allergen,
   type LabelContent,
   type LabelFormat,
   type MutationIntent,
@@ -16,22 +17,25 @@ export interface LabelRequest {
   copies: number;
   /** Clears the batch's allergen warning once every copy is written. */
   isCorrection?: boolean;
+  /** For the rest of an interrupted correction: the allergens on its first copies. */
+  writtenAllergens?: readonly Allergen[];
 }
 
 export interface PreparedLabel extends LabelRequest {
   content: LabelContent;
 }
 
-/** Leaves out batches that were closed meanwhile: their food must not get a new sticker. */
+/** Leaves out batches that have expired or were closed meanwhile: their food must not get a new sticker. */
 export function prepareLabels(
   rows: ReadonlyRowMaps,
   { people }: Account,
   site: Site,
   requests: readonly LabelRequest[],
+  now: number,
 ): PreparedLabel[] {
   return requests.flatMap((request) => {
     const batch = rows.batches.get(request.batchId);
-    if (!batch || !isBatchOpen(batch)) return [];
+    if (!batch || getBatchStatus(batch, now) !== 'active') return [];
     const creatorName = people.find((person) => person.id === batch.createdBy)?.displayName ?? '';
     const item = rows.items.get(batch.itemId);
     return { ...request, content: getBatchLabelContent(batch, item, creatorName, site) };
@@ -61,7 +65,15 @@ export function splitWrittenLabels(labels: readonly PreparedLabel[], writtenCoun
     const copies = Math.min(request.copies, remainingCount);
     remainingCount -= copies;
     const isComplete = copies === request.copies;
-    if (!isComplete) unwritten.push({ ...request, copies: request.copies - copies });
+    // The item can gain an allergen before the retry, and the first copies then lack it.
+    const writtenAllergens = request.writtenAllergens ?? content.allergens;
+    if (!isComplete) {
+      unwritten.push({
+        ...request,
+        copies: request.copies - copies,
+        ...(request.isCorrection && copies > 0 && { writtenAllergens }),
+      });
+    }
     if (copies === 0) continue;
     intents.push({
       type: 'batch.recordPrint',
@@ -70,7 +82,7 @@ export function splitWrittenLabels(labels: readonly PreparedLabel[], writtenCoun
         copies,
         printedCode: content.labelCode,
         printedExpiresAt: content.expiresAt,
-        ...(request.isCorrection && isComplete && { correctedAllergens: [...content.allergens] }),
+        ...(request.isCorrection && isComplete && { correctedAllergens: [...writtenAllergens] }),
       },
     });
   }

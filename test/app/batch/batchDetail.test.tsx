@@ -240,6 +240,14 @@ describe('freezing', () => {
     expect(await readBatch()).toMatchObject({ status: 'active', remaining: 4 });
   });
 
+  test('names freezing as the origin of a batch whose parent was a reprint', async () => {
+    await openBatch({ reprintCount: 1 }, { item: { frozenShelfLifeMinutes: MINUTES_PER_DAY } });
+    await pressButton('More actions');
+    await pressButton(/^Freeze/);
+    await pressButton('Freeze and print 1 label');
+    expect(screen.getByText('Frozen from an earlier batch')).toBeOnTheScreen();
+  });
+
   test('links the two batches both ways in the history', async () => {
     const { app, batch } = await freezeOneContainer();
     const frozenPathname = app.getPathname();

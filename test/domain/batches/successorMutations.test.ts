@@ -1,4 +1,5 @@
 import {
+  buildItemUpdate,
   DAY_MS,
   HOUR_MS,
   MINUTES_PER_DAY,
@@ -70,6 +71,13 @@ describe('batch.reprint', () => {
     const reprint = kitchen.addSuccessor(delivery.id, 'reprinted');
 
     expect(kitchen.addSuccessor(reprint.id, 'reprinted').expiresAt).toBe(delivery.expiresAt);
+  });
+
+  test('does not give a chilled batch the shelf life of an item that is now frozen', () => {
+    const fields = { ...item, storage: 'frozen', shelfLifeMinutes: 90 * MINUTES_PER_DAY } as const;
+    kitchen.applyIntent({ type: 'item.update', payload: buildItemUpdate(item, fields) });
+
+    expect(kitchen.addSuccessor(batch.id, 'reprinted').expiresAt).toBe(batch.expiresAt);
   });
 
   test('rejects a delivery whose use-by date has passed', () => {
