@@ -7,13 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServerSubmit } from '../../src/components/app/useServerSubmit';
 import { BrandHeader } from '../../src/components/auth/BrandHeader';
-import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../src/components/auth/inputProps';
+import { EMAIL_INPUT_PROPS } from '../../src/components/auth/inputProps';
 import {
   AlertBanner,
   AppText,
   Button,
   FormPasswordField,
   FormTextField,
+  NEXT_FIELD_PROPS,
   ScreenLayout,
 } from '../../src/components/ui';
 import { useAppRuntime } from '../../src/hooks/useAppRuntime';

@@ -1,5 +1,5 @@
-import { FormPasswordField } from '../ui';
-import { NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import { FormPasswordField, NEXT_FIELD_PROPS } from '../ui';
+import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
 import type { usePasswordChangeForm } from './usePasswordChangeForm';
 
 interface PasswordChangeFieldsProps extends ReturnType<typeof usePasswordChangeForm> {

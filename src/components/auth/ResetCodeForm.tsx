@@ -6,8 +6,15 @@ import { runAction } from '../../utils/runAction';
 import { showToast } from '../../utils/showToast';
 import { SubmitButton } from '../app/SubmitButton';
 import { useServerSubmit } from '../app/useServerSubmit';
-import { AlertBanner, Button, FormPasswordField, FormTextField, ScreenLayout } from '../ui';
-import { NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import {
+  AlertBanner,
+  Button,
+  FormPasswordField,
+  FormTextField,
+  NEXT_FIELD_PROPS,
+  ScreenLayout,
+} from '../ui';
+import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
 
 interface ResetCodeFormProps {
   email: string;

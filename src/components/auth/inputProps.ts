@@ -7,9 +7,6 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-/** Moves on with the return key, without closing the keyboard. */
-export const NEXT_FIELD_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
-
 export const NEW_PASSWORD_INPUT_PROPS = {
   label: 'New password',
   hint: `At least ${LIMITS.minPasswordLength} characters. A few words together work well.`,

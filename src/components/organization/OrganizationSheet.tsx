@@ -6,8 +6,7 @@ import { useAccount } from '../../hooks/useSession';
 import { showToast } from '../../utils/showToast';
 import { SubmitButton } from '../app/SubmitButton';
 import { useServerSubmit } from '../app/useServerSubmit';
-import { NEXT_FIELD_PROPS } from '../auth/inputProps';
-import { FormSheet, FormTextField } from '../ui';
+import { FormSheet, FormTextField, NEXT_FIELD_PROPS } from '../ui';
 import { pickDirtyFields } from './pickDirtyFields';
 
 /** Mount it only while it is open, so that it starts from the saved values. */

@@ -13,7 +13,7 @@ import { useWatch } from 'react-hook-form';
 import { useNow } from '../../hooks/useNow';
 import { useSite, useUser } from '../../hooks/useSession';
 import { LabelPreview } from '../label/LabelPreview';
-import { ChipGroup, Field, FormDecimalField, FormField } from '../ui';
+import { ChipGroup, Field, FormDecimalField, FormField, NEXT_FIELD_PROPS } from '../ui';
 import { printerFormSchema, type PrinterForm } from './printerForm';
 
 const OTHER_SIZE_INDEX = -1;
@@ -59,7 +59,11 @@ function ExampleLabel({ format }: { format: LabelFormat }) {
   );
 }
 
-export function LabelFormatFields({ form: { control, setValue } }: { form: PrinterForm }) {
+export function LabelFormatFields({
+  form: { control, setFocus, setValue },
+}: {
+  form: PrinterForm;
+}) {
   const values = useWatch({ control });
   const format = formatFieldsSchema.safeParse(values).data;
   const [sizeIndex, setSizeIndex] = useState(() =>
@@ -90,7 +94,14 @@ export function LabelFormatFields({ form: { control, setValue } }: { form: Print
       </Field>
       {sizeIndex === OTHER_SIZE_INDEX && (
         <>
-          <FormDecimalField control={control} name="labelWidthMm" label="Width" suffix="mm" />
+          <FormDecimalField
+            control={control}
+            name="labelWidthMm"
+            label="Width"
+            suffix="mm"
+            {...NEXT_FIELD_PROPS}
+            onSubmitEditing={() => setFocus('labelHeightMm')}
+          />
           <FormDecimalField control={control} name="labelHeightMm" label="Height" suffix="mm" />
         </>
       )}

@@ -1,13 +1,13 @@
 import { listSuppliers, suggestSuppliers, type Batch } from '@lidmark/domain';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChipGroup, FormTextField } from '../ui';
+import { ChipGroup, FormTextField, NEXT_FIELD_PROPS } from '../ui';
 import type { ReceiveFieldsProps } from './receiveSchema';
 
 const MAX_SUGGESTION_COUNT = 8;
 
 export function SupplierFields({
-  form: { control, setValue },
+  form: { control, setFocus, setValue },
   deliveries,
 }: ReceiveFieldsProps & { deliveries: readonly Batch[] }) {
   const [item, supplierName] = useWatch({ control, name: ['item', 'supplierName'] });
@@ -24,6 +24,8 @@ export function SupplierFields({
         placeholder="Optional"
         autoCapitalize="words"
         autoCorrect={false}
+        {...NEXT_FIELD_PROPS}
+        onSubmitEditing={() => setFocus('supplierCode')}
       />
       {suggestions.length > 0 && (
         <ChipGroup

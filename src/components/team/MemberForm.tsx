@@ -3,8 +3,14 @@ import { memberFormSchema, type MemberFields } from '@lidmark/domain';
 import { useForm } from 'react-hook-form';
 import { SubmitButton } from '../app/SubmitButton';
 import { useServerSubmit } from '../app/useServerSubmit';
-import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../auth/inputProps';
-import { AppText, FormTextField, ScreenLayout, useUnsavedChangesGuard } from '../ui';
+import { EMAIL_INPUT_PROPS } from '../auth/inputProps';
+import {
+  AppText,
+  FormTextField,
+  NEXT_FIELD_PROPS,
+  ScreenLayout,
+  useUnsavedChangesGuard,
+} from '../ui';
 import { AccessFields } from './AccessFields';
 
 interface MemberFormProps<Result> {

@@ -16,6 +16,9 @@ export interface TextFieldProps extends AppTextInputProps, FieldTextProps {
   action?: ReactNode;
 }
 
+/** Moves on with the return key, without closing the keyboard. */
+export const NEXT_FIELD_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+
 export function TextField({
   label,
   isLabelHidden,

@@ -42,7 +42,7 @@ export { StatGrid, StatTile } from './StatTile';
 export { StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';
-export { DecimalField, PasswordField, TextField } from './TextField';
+export { DecimalField, NEXT_FIELD_PROPS, PasswordField, TextField } from './TextField';
 export { ToastHost } from './Toast';
 export { TopBar } from './TopBar';
 export { useAnnouncement } from './useAnnouncement';
