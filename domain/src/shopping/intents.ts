@@ -1,5 +1,6 @@
+import { getUsualAmount } from '../catalog/lastBatches';
 import type { CatalogItem } from '../catalog/schema';
-import { generateId, LIMITS, type Unit } from '../common';
+import { generateId, LIMITS } from '../common';
 import type { MutationIntent } from '../mutations/definitions';
 import type { LowStockItem } from '../stock/lowStock';
 import { getCatalogLineId } from './lines';
@@ -11,20 +12,12 @@ import {
   type ShoppingList,
 } from './schema';
 
-const DEFAULT_QUANTITIES: Record<Unit, number> = {
-  g: 500,
-  kg: 1,
-  ml: 500,
-  l: 1,
-  portion: 1,
-  each: 1,
-};
-
 export function createCatalogLine(
   listId: string,
-  { id: itemId, name, category, unit }: CatalogItem,
-  qty = DEFAULT_QUANTITIES[unit],
+  item: CatalogItem,
+  qty = getUsualAmount(item, undefined).quantity,
 ): NewShoppingLine {
+  const { id: itemId, name, category, unit } = item;
   return { id: getCatalogLineId(listId, itemId), itemId, name, category, qty, unit };
 }
 

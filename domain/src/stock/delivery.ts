@@ -12,7 +12,7 @@ import {
 } from '../common';
 import type { MutationIntent } from '../mutations';
 import { getLineBatchId } from '../shopping/lines';
-import { listLinesToStock } from '../shopping/lists';
+import { groupLinesByCategory, listLinesToStock } from '../shopping/lists';
 import type { ShoppingLine, ShoppingList } from '../shopping/schema';
 import type { StockRows } from './itemStock';
 
@@ -131,18 +131,13 @@ export interface ReceivableLine {
   item: CatalogItem;
 }
 
-/** Lists the bought catalog lines that are not in stock yet, starting at `firstLineId`. */
+/** Lists the bought catalog lines that are not in stock yet, in the order that the list shows. */
 export function listReceivableLines(
   list: ShoppingList,
   items: StockRows['items'],
-  firstLineId?: string,
 ): ReceivableLine[] {
-  const lines = listLinesToStock(list);
-  const firstIndex = Math.max(
-    0,
-    lines.findIndex(({ id }) => id === firstLineId),
-  );
-  return [...lines.slice(firstIndex), ...lines.slice(0, firstIndex)].flatMap((line) => {
+  const lines = groupLinesByCategory(listLinesToStock(list)).flatMap((group) => group.lines);
+  return lines.flatMap((line) => {
     const item = line.itemId === null ? undefined : items.get(line.itemId);
     return item ? { line, item } : [];
   });

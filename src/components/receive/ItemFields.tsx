@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ItemPickerSheet } from '../catalog/ItemPickerSheet';
 import { ChipGroup, FormField, FormQuantityField, ListGroup, ListItem } from '../ui';
+import { buildItemValues } from './prefill';
 import type { ReceiveFieldsProps } from './receiveSchema';
 
 interface ItemFieldsProps extends ReceiveFieldsProps {
@@ -36,11 +37,9 @@ export function ItemFields({ form, deliveries, isItemFixed }: ItemFieldsProps) {
     setValue('item', selectedItem, { shouldDirty: true, shouldValidate: true });
     const hasEnteredQuantity = form.getFieldState('quantity').isDirty;
     if (hasEnteredQuantity && canConvertUnit(unit, selectedItem.unit)) return;
-    const lastDelivery = deliveries.find(
-      (batch) => batch.itemId === selectedItem.id && canConvertUnit(batch.unit, selectedItem.unit),
-    );
-    setValue('unit', lastDelivery?.unit ?? selectedItem.unit);
-    setValue('quantity', String(lastDelivery?.quantity ?? 1));
+    const usualValues = buildItemValues(selectedItem, deliveries);
+    setValue('unit', usualValues.unit);
+    setValue('quantity', usualValues.quantity);
   }
 
   return (

@@ -3,20 +3,20 @@ import { useState } from 'react';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRow, useRows } from '../../hooks/useRows';
 import { EmptyView, navigateBack, ScreenLayout } from '../ui';
-import { buildItemValues } from './prefill';
+import { buildLineValues } from './prefill';
 import { ReceiveForm } from './ReceiveForm';
 import type { ReceiveFormValues } from './receiveSchema';
 
-/** Goes through the bought lines of a list that are not in stock yet, starting at `lineId`. */
-export function ShoppingListReceiver({ listId, lineId }: { listId: string; lineId?: string }) {
+/** Goes through the bought lines of a list that are not in stock yet. */
+export function ShoppingListReceiver({ listId }: { listId: string }) {
   const list = useRow('shoppingLists', listId);
   const items = useRows('items');
-  const pendingLines = list && !list.deleted ? listReceivableLines(list, items, lineId) : [];
+  const pendingLines = list && !list.deleted ? listReceivableLines(list, items) : [];
   // The order is fixed on opening, so that a sync never replaces the form that is being filled in.
   const [lines] = useState(pendingLines);
   const [index, setIndex] = useState(0);
   const [carriedValues, setCarriedValues] = useState<Partial<ReceiveFormValues>>({});
-  const acceptSkipTap = useDoubleTapGuard();
+  const { acceptTap: acceptSkipTap } = useDoubleTapGuard();
   const current = lines[index];
 
   if (!list || !current) {
@@ -36,7 +36,7 @@ export function ShoppingListReceiver({ listId, lineId }: { listId: string; lineI
     );
   }
 
-  const { line, item } = current;
+  const { line } = current;
   const pendingLineIds = new Set(pendingLines.map((pending) => pending.line.id));
   const nextIndex = lines.findIndex(
     (candidate, candidateIndex) => candidateIndex > index && pendingLineIds.has(candidate.line.id),
@@ -50,10 +50,7 @@ export function ShoppingListReceiver({ listId, lineId }: { listId: string; lineI
   return (
     <ReceiveForm
       key={line.id}
-      initialValues={{
-        ...carriedValues,
-        ...buildItemValues(item, String(line.purchasedQty ?? line.qty), line.unit),
-      }}
+      initialValues={{ ...carriedValues, ...buildLineValues(current) }}
       shopping={{
         line: { listId, lineId: line.id },
         progressText: `${index + 1} of ${lines.length} · ${list.title}`,

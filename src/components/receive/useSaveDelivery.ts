@@ -46,8 +46,9 @@ export function useSaveDelivery(shoppingLine: AcceptedDelivery['shoppingLine']) 
     const isSaved = printsLabels
       ? (await printLabels({ intents, labels: [{ batchId, copies }] })).isSaved
       : await dispatch(...intents);
-    if (isSaved)
+    if (isSaved) {
       showToast({ message: `${item.name}, ${formatQuantity(quantity, unit)}, added to stock` });
+    }
     return isSaved;
   };
 }

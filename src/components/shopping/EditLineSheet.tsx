@@ -24,7 +24,12 @@ export function EditLineSheet({ listId, line, onClose }: EditLineSheetProps) {
   const [isRemoving, setIsRemoving] = useState(false);
   const { control, handleSubmit, formState, watch } = useLineForm(line);
   const [qty, unit, purchasedQty, price] = watch(['qty', 'unit', 'purchasedQty', 'price']);
-  const shouldTick = !line.checked && `${purchasedQty}${price}`.trim() !== '';
+  const { dirtyFields } = formState;
+  // An unticked line can hold an earlier price, which says nothing about buying it now.
+  const hasEnteredPurchase =
+    (dirtyFields.purchasedQty && purchasedQty.trim() !== '') ||
+    (dirtyFields.price && price.trim() !== '');
+  const shouldTick = !line.checked && hasEnteredPurchase;
 
   async function saveLine(fields: LineFields) {
     const tickIntents = shouldTick ? [buildLineTick(listId, line.id, true)] : [];

@@ -23,15 +23,14 @@ interface CompletedListFooterProps {
 
 export function CompletedListFooter({ list, onReopen }: CompletedListFooterProps) {
   const linesToStock = listLinesToStock(list);
-  const [firstLine] = linesToStock;
   return (
     <View style={styles.row}>
       <Button label="Reopen" variant="secondary" onPress={onReopen} style={styles.button} />
-      {firstLine && (
+      {linesToStock.length > 0 && (
         <Button
           label="Add to stock"
           accessibilityLabel={`Add to stock, ${formatCount(linesToStock.length, 'item')}`}
-          onPress={() => openAddToStock(list.id, firstLine.id)}
+          onPress={() => openAddToStock(list.id)}
           style={styles.primaryButton}
         />
       )}

@@ -6,7 +6,6 @@ export function openShoppingList(listId: string): void {
   router.navigate(`/shopping/${listId}`);
 }
 
-/** Receive stock starts at `lineId` and continues with the list's other bought lines. */
-export function openAddToStock(listId: string, lineId: string): void {
-  router.navigate({ pathname: '/receive', params: { listId, lineId } });
+export function openAddToStock(listId: string): void {
+  router.navigate(`/receive?listId=${listId}`);
 }

@@ -143,12 +143,19 @@ describe('completion', () => {
     expect((await readServerList())?.status).toBe('open');
   });
 
-  test('opens Receive stock for the first bought catalog line', async () => {
+  test('opens Receive stock for the bought catalog lines', async () => {
     const line = createTestLine({ name: 'Butter', itemId: butter.id, checked: true });
     await renderList({ completedAt: DEMO_TIME, lines: [{ ...lemonLine, checked: true }, line] });
     await pressButton(/^Add to stock/);
-    expect(screen).toHavePathname('/receive');
-    expect(screen).toHaveSearchParams(expect.objectContaining({ lineId: line.id }));
+    expect(screen.getByText('1 of 1 · Market')).toBeOnTheScreen();
+  });
+
+  test('leaves an unticked line with an earlier price unticked when its quantity changes', async () => {
+    const { readServerList } = await renderList({ lines: [{ ...lemonLine, price: 3 }] });
+    await pressButton('Edit Lemons');
+    await fillField('Quantity to buy', '5');
+    await pressButton('Save');
+    expect((await readServerList())?.lines).toMatchObject([{ qty: 5, checked: false }]);
   });
 });
 

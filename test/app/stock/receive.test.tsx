@@ -4,10 +4,9 @@ import {
   getLineBatchId,
   type CatalogItem,
   type ShoppingLine,
-  type ShoppingList,
 } from '@lidmark/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DEMO_LOGINS, DEMO_SITE_ID } from '../../../dev/demo/logins';
+import { DEMO_SITE_ID } from '../../../dev/demo/logins';
 import {
   confirmPicker,
   fillField,
@@ -17,6 +16,7 @@ import {
   renderAppAs,
 } from '../../support/app';
 import { DEMO_TIME } from '../../support/demoTime';
+import { createTestLine, createTestList } from '../../support/shopping';
 import {
   createBackendWith,
   createSiteBatch,
@@ -107,6 +107,15 @@ test('fills the supplier from an earlier delivery', async () => {
   expect(screen.getByLabelText('Supplier')).toHaveDisplayValue('Meadow Farm');
 });
 
+test('proposes the quantity of the last delivery of a preselected item', async () => {
+  const batch = createSiteBatch(cream, DAY_MS, { source: 'delivery', quantity: 12 });
+  const backend = createBackendWith({ items: [cream], batches: [batch] });
+
+  await renderAppAs('staff', { backend, initialUrl: `/receive?itemId=${cream.id}` });
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('12');
+});
+
 test('prints one label for each pack when asked', async () => {
   const app = await renderReceive();
   await pressByRole('switch', 'Print labels');
@@ -191,39 +200,14 @@ describe('delivery check', () => {
 
 describe('from a shopping list', () => {
   function createLine(item: CatalogItem, fields: Partial<ShoppingLine> = {}): ShoppingLine {
-    return {
-      id: generateId(),
-      itemId: item.id,
-      name: item.name,
-      category: item.category,
-      qty: 2,
-      unit: item.unit,
-      checked: true,
-      purchasedQty: null,
-      price: null,
-      checkedBy: null,
-      checkedAt: null,
-      batchId: null,
-      ...fields,
-    };
+    const { id: itemId, name, category, unit } = item;
+    return createTestLine({ itemId, name, category, unit, checked: true, ...fields });
   }
 
-  function renderList(firstLine: ShoppingLine, ...otherLines: ShoppingLine[]) {
-    const list: ShoppingList = {
-      id: generateId(),
-      siteId: DEMO_SITE_ID,
-      title: 'Market',
-      status: 'completed',
-      deleted: false,
-      createdBy: DEMO_LOGINS.staff.id,
-      createdAt: DEMO_TIME,
-      completedAt: DEMO_TIME,
-      lines: [firstLine, ...otherLines],
-      updatedAt: DEMO_TIME,
-    };
+  function renderList(...lines: ShoppingLine[]) {
+    const list = createTestList({ siteId: DEMO_SITE_ID, completedAt: DEMO_TIME, lines });
     const backend = createBackendWith({ items: [cream, flour], shoppingLists: [list] });
-    const initialUrl = `/receive?listId=${list.id}&lineId=${firstLine.id}`;
-    return renderAppAs('staff', { backend, initialUrl });
+    return renderAppAs('staff', { backend, initialUrl: `/receive?listId=${list.id}` });
   }
 
   test('adds the purchased quantity under the batch id of the line', async () => {
