@@ -11,7 +11,7 @@ import {
 import { formatCsv } from './formatCsv';
 import type { FakeHandlers, UserContext } from './handlerTypes';
 
-/** Reads UTF-8 only: the server's decoder needs Node's streams, which a browser lacks. */
+/** Reads UTF-8 only: the server's decoder needs Node's Buffer, which a browser lacks. */
 function parseUpload(bytes: Uint8Array) {
   return parseCatalogFile(new TextDecoder().decode(bytes));
 }

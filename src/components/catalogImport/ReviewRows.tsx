@@ -35,8 +35,15 @@ function RowFrame(props: { name: string; rowNumber: number; children?: ReactNode
   );
 }
 
+const STAGE_COLUMNS = [
+  'openedShelfLifeMinutes',
+  'frozenShelfLifeMinutes',
+  'thawedShelfLifeMinutes',
+] as const;
+
 function AddedItem({ rowNumber, fields }: AddedRow) {
   const { lowStockThreshold, unit } = fields;
+  const cells = formatItemCells(fields);
   const details = [
     fields.category,
     formatShelfLife(fields.shelfLifeMinutes),
@@ -44,6 +51,7 @@ function AddedItem({ rowNumber, fields }: AddedRow) {
     lowStockThreshold === null
       ? UNIT_NAMES[unit]
       : `low below ${formatQuantity(lowStockThreshold, unit)}`,
+    ...STAGE_COLUMNS.map((column) => cells[column] && `${COLUMN_TITLES[column]}: ${cells[column]}`),
   ];
   return (
     <RowFrame name={fields.name} rowNumber={rowNumber}>
@@ -55,14 +63,21 @@ function AddedItem({ rowNumber, fields }: AddedRow) {
   );
 }
 
+/** A bare threshold would be misread when the unit changes with it. */
+function formatField(fields: ItemFields, column: keyof ItemFields): string {
+  const { lowStockThreshold, unit } = fields;
+  if (column === 'lowStockThreshold' && lowStockThreshold !== null) {
+    return formatQuantity(lowStockThreshold, unit);
+  }
+  return String(formatItemCells(fields)[column] || 'none');
+}
+
 function listFieldChanges(previousFields: ItemFields, fields: ItemFields): string[] {
-  const previousCells = formatItemCells(previousFields);
-  const cells = formatItemCells(fields);
   return listChangedColumns(previousFields, fields)
     .filter((column) => column !== 'allergens')
     .map(
       (column) =>
-        `${COLUMN_TITLES[column]}: ${cells[column] || 'none'} (was ${previousCells[column] || 'none'})`,
+        `${COLUMN_TITLES[column]}: ${formatField(fields, column)} (was ${formatField(previousFields, column)})`,
     );
 }
 

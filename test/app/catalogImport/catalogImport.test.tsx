@@ -31,6 +31,12 @@ test('highlights added and removed allergens', async () => {
   expect(screen.getByText('Removes CELERY')).toBeOnTheScreen();
 });
 
+test('shows the thawed shelf life of an added item', async () => {
+  const { chooseFile } = await renderImport();
+  await chooseFile('Name,Life,Allergens,Storage,Unit,Once thawed\nPeas,1 year,none,frozen,kg,24h');
+  expect(screen.getByText(/Thawed shelf life: 1 day/)).toBeOnTheScreen();
+});
+
 test('shows the row number and cause of a refused row', async () => {
   await (await renderImport()).chooseFile();
   expect(screen.getByText('Row 4')).toBeOnTheScreen();
