@@ -35,7 +35,11 @@ function describeColleagueRejection(code: ErrorCode, authorName: string): string
   return describeErrorCode(code);
 }
 
-export function RejectedChangeRow({ change }: ChangeRowProps) {
+interface RejectedChangeRowProps extends ChangeRowProps {
+  acceptDismissTap: () => boolean;
+}
+
+export function RejectedChangeRow({ change, acceptDismissTap }: RejectedChangeRowProps) {
   const { retryEntries, dismissEntries } = useAppRuntime().sync.getState();
   const { state, author } = change.entry;
   const isOwnChange = useUser().id === author.id;
@@ -55,7 +59,7 @@ export function RejectedChangeRow({ change }: ChangeRowProps) {
           : describeColleagueRejection(state.code, authorName)
       }
       actions={isRetryable(change.entry) ? [retryAction] : []}
-      onDismiss={() => runAction(() => dismissEntries(mutationIds))}
+      onDismiss={() => acceptDismissTap() && runAction(() => dismissEntries(mutationIds))}
     />
   );
 }

@@ -10,7 +10,12 @@ import { openBatch } from '../batch/BatchRow';
 import { describeNotice } from './noticeText';
 import { ProblemRow } from './ProblemRow';
 
-export function NoticeRow({ notice }: { notice: Notice }) {
+interface NoticeRowProps {
+  notice: Notice;
+  acceptDismissTap: () => boolean;
+}
+
+export function NoticeRow({ notice, acceptDismissTap }: NoticeRowProps) {
   const dispatch = useDispatch();
   const printLabels = usePrintLabels();
   const dismissNotice = useDismissNotice();
@@ -45,12 +50,12 @@ export function NoticeRow({ notice }: { notice: Notice }) {
 
   return (
     <ProblemRow
-      icon={notice.event.type === 'printed' ? 'print-outline' : 'git-compare-outline'}
+      icon={notice.event.type === 'printed' ? 'print-outline' : 'people-outline'}
       tone="warning"
       title={title}
       message={message}
       actions={isBatchOpen(batch) ? [openAction, remedy] : [openAction]}
-      onDismiss={() => dismissNotice(notice)}
+      onDismiss={() => acceptDismissTap() && dismissNotice(notice)}
     />
   );
 }

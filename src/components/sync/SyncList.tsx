@@ -2,6 +2,7 @@ import type { Notice } from '@lidmark/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useNotices } from '../../hooks/useNotices';
 import { useQueuedChanges, type PendingChange } from '../../hooks/useQueuedChanges';
 import type { QueuedChange } from '../../services/sync/groupEntries';
@@ -25,11 +26,13 @@ function buildSection(title: string, items: readonly SyncItem[]): ListSection<Sy
 
 export function SyncList() {
   const { sync, syncNow } = useAppRuntime();
-  const hasFailure = useStore(sync, (state) => state.failure !== null);
+  const isOffline = useStore(sync, (state) => state.failure === 'offline');
   const notices = useNotices();
   const changes = useQueuedChanges();
   const { sendable, held, rejected, senderIds } = changes;
   const [changeToRemove, setChangeToRemove] = useState<QueuedChange | null>(null);
+  // A dismissal moves the next row under the finger, so all rows share one guard.
+  const { acceptTap } = useDoubleTapGuard();
 
   const sections = useMemo(
     () => [
@@ -43,16 +46,18 @@ export function SyncList() {
 
   const renderItem = useCallback(
     (item: SyncItem) => {
-      if ('kind' in item) return <NoticeRow notice={item} />;
+      if ('kind' in item) return <NoticeRow notice={item} acceptDismissTap={acceptTap} />;
       if ('photoId' in item) return <PendingPhotoRow photoId={item.photoId} />;
-      if (item.entry.state.status === 'rejected') return <RejectedChangeRow change={item} />;
+      if (item.entry.state.status === 'rejected') {
+        return <RejectedChangeRow change={item} acceptDismissTap={acceptTap} />;
+      }
       if (!held.includes(item)) return <PendingChangeRow change={item} />;
       const canAuthorSend = senderIds.has(item.entry.author.id);
       return (
         <HeldChangeRow change={item} canAuthorSend={canAuthorSend} onRemove={setChangeToRemove} />
       );
     },
-    [held, senderIds],
+    [held, senderIds, acceptTap],
   );
 
   return (
@@ -70,7 +75,7 @@ export function SyncList() {
         }
         empty={
           <EmptyView
-            illustration={hasFailure ? 'offline' : 'done'}
+            illustration={isOffline ? 'offline' : 'done'}
             title="Nothing waiting"
             message="Changes you make without a connection are listed here until they are sent."
           />

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@lidmark/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DEMO_LOGINS, DEMO_SECOND_SITE_ID } from '../../../dev/demo/logins';
 import { NetworkError } from '../../../src/services/api/Api';
 import { loadAppRuntime } from '../../../src/stores/appRuntime';
@@ -29,6 +29,11 @@ import {
   buildSuccessorIntent,
   buildUseIntent,
 } from '../../support/domain/intents';
+
+function pressFirstDismissButton(): Promise<void> {
+  const [button] = screen.getAllByRole('button', { name: 'Dismiss' });
+  return runInApp(() => button && fireEvent.press(button));
+}
 
 describe('the bar', () => {
   test('counts the changes made offline', async () => {
@@ -146,6 +151,20 @@ describe('the Sync screen', () => {
     await pressButton('Dismiss');
 
     expect(screen.queryByText('Added Aioli to the catalog')).toBeNull();
+  });
+
+  test('dismisses only one refused change on a double tap', async () => {
+    const { app } = await renderKitchen('manager', '/sync');
+    await goOffline(app);
+    await dispatchInApp(app, buildCreateItemIntent({ name: 'Aioli' }));
+    await dispatchInApp(app, buildCreateItemIntent({ name: 'Harissa' }));
+    app.server.updateUser(DEMO_LOGINS.manager.id, { role: 'staff', permissions: [] });
+    await runInApp(() => app.services.network.setCondition('online'));
+
+    await pressFirstDismissButton();
+    await pressFirstDismissButton();
+
+    expect(screen.getAllByText(/^Added .* to the catalog$/)).toHaveLength(1);
   });
 
   test('lets a manager remove the change of a colleague who signed out', async () => {
