@@ -1,6 +1,6 @@
-import { HOUR_MS, isBatchOpen, RECALL_PAGE_SIZE, type Site } from '@lidmark/domain';
+import { DAY_MS, HOUR_MS, isBatchOpen, RECALL_PAGE_SIZE, type Site } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
-import { DEMO_ORGANIZATION_ID } from '../../../dev/demo/logins';
+import { DEMO_ORGANIZATION_ID, DEMO_SITE_ID } from '../../../dev/demo/logins';
 import {
   createTestBackend,
   fillField,
@@ -47,6 +47,14 @@ test('refuses a search that would match every batch', async () => {
   expect(screen.getByText('Enter at least 2 letters or numbers')).toBeOnTheScreen();
 });
 
+test.each(['A%41-7', '50% + 2&b=#1?'])('searches for %s as typed', async (supplierCode) => {
+  seedBatch(backend, { supplierCode });
+  await openRecall();
+  await searchRecall(supplierCode);
+  expect(screen.getByText(`Supplier batch code: ${supplierCode}`)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Discard 1 batch' })).toBeOnTheScreen();
+});
+
 test('discards the matches of every site and nothing else', async () => {
   const batches = [
     seedBatch(backend, RECALLED),
@@ -89,6 +97,49 @@ test('reports a discard as not sent until the server has it', async () => {
   await setOnline(app, true);
   expect(screen.queryByText(/not reached the server/)).toBeNull();
   expect(await screen.findByText('4 L discarded')).toBeOnTheScreen();
+});
+
+test('keeps a batch in stock and says so when the server rejects its discard', async () => {
+  const batch = seedBatch(backend, RECALLED, { siteId: secondSite.id });
+  const app = await openRecall();
+  await searchRecall();
+  await pressButton('Discard 1 batch');
+  await setOnline(app, false);
+  await pressButton('Discard as recalled');
+  // The server refuses a mutation whose batch belongs to another site.
+  app.server.database.writeRows({
+    batches: [{ ...batch, siteId: DEMO_SITE_ID }],
+  });
+
+  await setOnline(app, true);
+
+  expect(await screen.findByText('1 discard was not saved')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Discard 1 batch' })).toBeOnTheScreen();
+});
+
+test('loads the closed matches beyond the first page on "Show older batches"', async () => {
+  const closed = { status: 'used', remaining: 0, closedAt: DEMO_TIME } as const;
+  for (let index = 0; index < RECALL_PAGE_SIZE; index += 1) {
+    seedBatch(backend, { ...RECALLED, ...closed }, { siteId: secondSite.id });
+  }
+  // Its section comes first, so the virtualized list renders it once it is loaded.
+  const oldest = {
+    status: 'discarded',
+    discardReason: 'recalled',
+    preparedAt: DEMO_TIME - DAY_MS,
+  } as const;
+  seedBatch(
+    backend,
+    { ...RECALLED, ...closed, ...oldest },
+    { siteId: secondSite.id, name: 'Brie' },
+  );
+  await openRecall();
+  await searchRecall();
+
+  await pressButton('Show older batches');
+
+  expect(await screen.findByText('Brie')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Show older batches' })).toBeNull();
 });
 
 test('searches the replica offline and says that the list may be incomplete', async () => {
