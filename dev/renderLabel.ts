@@ -15,12 +15,13 @@ import {
   type LabelFormat,
 } from '@lidmark/domain';
 
-const USAGE = `Usage: npm run --silent render-label -- --item-name NAME [--allergens celery,milk]
+const USAGE = `Usage: npm run --silent render-label -- --item-name NAME [--allergens celery,milk|none]
   [--label-size 57x32] [--dpi 203] [--label-code CODE] [--png FILE]`;
 
 const OPTIONS = {
   'item-name': { type: 'string', default: '' },
-  allergens: { type: 'string', default: '' },
+  // Without `multiple`, a repeated option would drop the allergens of the first.
+  allergens: { type: 'string', multiple: true },
   'label-size': { type: 'string', default: '57x32' },
   dpi: { type: 'string', default: '203' },
   'label-code': { type: 'string', default: '7K2MQ9XD4R' },
@@ -28,6 +29,7 @@ const OPTIONS = {
 } as const;
 
 function parseAllergens(text: string): Allergen[] {
+  if (text.trim().toLowerCase() === 'none') return [];
   const identifiers = text.split(',').map((identifier) => identifier.trim());
   return identifiers.filter(Boolean).map((identifier) => {
     const allergen = ALLERGENS.find((known) => known.toLowerCase() === identifier.toLowerCase());
@@ -37,7 +39,7 @@ function parseAllergens(text: string): Allergen[] {
 }
 
 function parseFormat(labelSize: string, dpi: string): LabelFormat {
-  const [, width, height] = /^(\d+)x(\d+)$/i.exec(labelSize) ?? [];
+  const [, width, height] = /^(\d+)[x×](\d+)$/i.exec(labelSize) ?? [];
   const result = labelFormatSchema.safeParse({
     labelWidthMm: Number(width),
     labelHeightMm: Number(height),
@@ -55,7 +57,9 @@ function parseFormat(labelSize: string, dpi: string): LabelFormat {
 /** The label is dated now, in this computer's UTC offset, with a shelf life of 3 days. */
 function parseContent(itemName: string, allergens: string, code: string): LabelContent {
   if (!nameSchema.safeParse(itemName).success) {
-    throw new Error(`--item-name must have 1 to ${LIMITS.nameLength} characters`);
+    throw new Error(
+      `--item-name must have 1 to ${LIMITS.nameLength} characters, at least one of them visible`,
+    );
   }
   const labelCode = parseLabelCode(code);
   if (!labelCode) {
@@ -78,7 +82,8 @@ function parseContent(itemName: string, allergens: string, code: string): LabelC
 
 async function renderLabel(): Promise<void> {
   const { values } = parseArgs({ options: OPTIONS });
-  const content = parseContent(values['item-name'], values.allergens, values['label-code']);
+  const allergens = values.allergens?.join() ?? '';
+  const content = parseContent(values['item-name'], allergens, values['label-code']);
   const layout = buildLabelLayout(content, parseFormat(values['label-size'], values.dpi));
   if (!layout.fits) {
     throw new Error(`--allergens do not fit --label-size ${values['label-size']}`);

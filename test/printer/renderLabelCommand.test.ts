@@ -14,6 +14,11 @@ test('writes only the ZPL job to stdout', () => {
   expect(extractLabelText(stdout)).toContain('CELERY, MILK');
 });
 
+test('keeps the allergens of a repeated --allergens option', () => {
+  const { stdout } = runRenderLabel(['--allergens', 'milk', '--allergens', 'celery']);
+  expect(extractLabelText(stdout)).toContain('CELERY, MILK');
+});
+
 test.each([
   [['--allergens', 'nuts'], 'unknown value "nuts"'],
   [['--allergens', ALLERGENS.join(), '--label-size', '51x25'], 'do not fit'],

@@ -11,6 +11,9 @@ const MAX_TIMESTAMP = Date.UTC(2100, 0, 2);
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 // `abort` skips the refinements of the enclosing object, in which `deriveId` would throw.
+// A pasted zero-width space survives trim(), and would print a label without a name.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+
 export const idSchema = z.uuid({ abort: true }).lowercase();
 
 /** Milliseconds since the Unix epoch. */
@@ -37,7 +40,9 @@ export function hasMaxDecimals(value: number, decimalCount: number): boolean {
 }
 
 export const shortTextSchema = createTextSchema(LIMITS.nameLength);
-export const nameSchema = shortTextSchema.min(1, 'Enter a name');
+export const nameSchema = shortTextSchema
+  .min(1, { error: 'Enter a name', abort: true })
+  .refine((name) => VISIBLE_CHARACTER.test(name), 'Enter a name');
 export const noteSchema = createTextSchema(LIMITS.noteLength);
 
 export const temperatureSchema = z
