@@ -18,7 +18,7 @@ import { useNow } from './useNow';
 import { useRows, useSiteSettings } from './useRows';
 import { useSite } from './useSession';
 
-export function useWorkingDayRules(): WorkingDayRules {
+function useWorkingDayRules(): WorkingDayRules {
   const zone = useSite();
   const settings = useSiteSettings();
   return useMemo(() => getWorkingDayRules(settings, zone), [settings, zone]);

@@ -28,7 +28,6 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   expiry_too_late: 'Only a manager can set a later use-by.',
   invalid_file: 'The file can’t be read.',
   note_required: 'A failed check needs a note saying what you did.',
-  outside_check_window: 'That check can’t be logged at this time.',
   stage_not_allowed: 'That can’t be done to this batch.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   server_error: 'Something went wrong on the server. Try again.',

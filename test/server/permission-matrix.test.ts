@@ -65,7 +65,7 @@ describe('coverage', () => {
     }
 
     const declaredFields = listDeclaredIdFields();
-    expect(declaredFields).toContain('record.create payload.knownRules.revisionId');
+    expect(declaredFields).toContain('record.create payload.knownRevisionId');
     expect(declaredFields.filter((field) => !exampleFields.includes(field))).toEqual([]);
   });
 });

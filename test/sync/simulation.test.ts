@@ -12,8 +12,9 @@ afterAll(() => server.close());
 test.each([1, 2, 3, 4, 5])(
   'three faulty phones converge with the server, seed %i',
   async (seed) => {
-    const { mutationCount } = await runSimulation(server, seed);
+    const { mutationCount, scheduledCheckCount } = await runSimulation(server, seed);
 
     expect(mutationCount).toBeGreaterThan(MUTATION_TYPES.length);
+    expect(scheduledCheckCount).toBeGreaterThan(0);
   },
 );

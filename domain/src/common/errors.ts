@@ -26,7 +26,6 @@ const STATUS_BY_ERROR_CODE = {
   expiry_too_late: 422,
   invalid_file: 422,
   note_required: 422,
-  outside_check_window: 422,
   stage_not_allowed: 422,
   rate_limited: 429,
   server_error: 500,

@@ -6,7 +6,6 @@ import {
   nameSchema,
   noteSchema,
   temperatureSchema,
-  timeOfDaySchema,
   timestampSchema,
 } from '../common';
 import {
@@ -48,13 +47,6 @@ const observationSchema = z.object({
   photoId: idSchema.nullable(),
 });
 
-/**
- * The rules that the author's phone showed. A manager may have changed them before the push.
- * They can save a record from rejection, but never decide its limits, result or check.
- */
-const knownRulesSchema = z.object({ revisionId: idSchema, workingDayEnd: timeOfDaySchema });
-type KnownRules = z.infer<typeof knownRulesSchema>;
-
 type RecordSubject = Omit<
   SafetyRecord,
   'id' | 'siteId' | 'value' | 'result' | 'note' | 'photoId' | 'userId' | 'at' | 'updatedAt'
@@ -94,34 +86,25 @@ function findTargetSchedule(context: HandlerContext, target: string): CheckSched
 }
 
 /** Returns `schedule` without the revisions that came after the author's. */
-function getKnownSchedule(schedule: CheckSchedule, knownRules?: KnownRules): CheckSchedule {
-  const index = schedule.revisions.findIndex(({ id }) => id === knownRules?.revisionId);
+function getKnownSchedule(schedule: CheckSchedule, knownRevisionId?: string): CheckSchedule {
+  const index = schedule.revisions.findIndex(({ id }) => id === knownRevisionId);
   return index === -1
     ? schedule
     : { ...schedule, revisions: schedule.revisions.slice(0, index + 1) };
 }
 
-/** Returns `null`, for an unscheduled record, when the check was open only by `knownRules`. */
+/**
+ * Returns `null` unless the check is open. A closed window, an edit on another phone or a wrong
+ * clock then gives an unscheduled record: the reading is kept, and the check stays not done.
+ */
 function resolveScheduledAt(
-  context: HandlerContext,
-  schedule: CheckSchedule,
-  scheduledAt: number,
-  knownRules?: KnownRules,
+  { rows, siteId, zone, occurredAt }: HandlerContext,
+  schedule: CheckSchedule | undefined,
+  scheduledAt: number | null,
 ): number | null {
-  const { zone, occurredAt } = context;
-  const rules = getWorkingDayRules(getSiteSettings(context.rows, context.siteId), zone);
-  if (isInsideCheckWindow(schedule, scheduledAt, occurredAt, rules)) return scheduledAt;
-  const wasOpenForAuthor =
-    knownRules &&
-    isInsideCheckWindow(getKnownSchedule(schedule, knownRules), scheduledAt, occurredAt, {
-      ...rules,
-      workingDayEnd: knownRules.workingDayEnd,
-    });
-  if (wasOpenForAuthor) return null;
-  throw new DomainError(
-    'outside_check_window',
-    `Schedule ${schedule.id} has no check with scheduledAt ${scheduledAt} open at ${occurredAt}`,
-  );
+  if (!schedule || scheduledAt === null) return null;
+  const rules = getWorkingDayRules(getSiteSettings(rows, siteId), zone);
+  return isInsideCheckWindow(schedule, scheduledAt, occurredAt, rules) ? scheduledAt : null;
 }
 
 /** True when `value` fails the limits in force but not those that the author saw. */
@@ -145,7 +128,8 @@ export const recordMutations = {
       scheduleId: idSchema.nullable(),
       scheduledAt: timestampSchema.nullable(),
       batchId: idSchema.nullable(),
-      knownRules: knownRulesSchema.optional(),
+      /** The author's newest revision. It decides only whether a fail may lack a note. */
+      knownRevisionId: idSchema.optional(),
     }),
     listWrittenRows: ({ recordId }) => [{ table: 'records', id: recordId }],
     listReadRows: ({ scheduleId, batchId }, siteId) => [
@@ -154,7 +138,7 @@ export const recordMutations = {
       ...(batchId ? [{ table: 'batches' as const, id: batchId }] : []),
     ],
     apply(context, payload) {
-      const { type, target, value, scheduleId, scheduledAt, batchId, knownRules } = payload;
+      const { type, target, value, scheduleId, scheduledAt, batchId, knownRevisionId } = payload;
       const { occurredAt } = context;
       if (batchId !== null) requireRow(context, 'batches', batchId);
       const namedSchedule =
@@ -164,16 +148,13 @@ export const recordMutations = {
       const subject: RecordSubject = {
         ...(schedule ? getScheduleSubject(schedule, occurredAt) : { type, target, ...NO_LIMITS }),
         scheduleId: schedule?.id ?? null,
-        scheduledAt:
-          namedSchedule && scheduledAt !== null
-            ? resolveScheduledAt(context, namedSchedule, scheduledAt, knownRules)
-            : null,
+        scheduledAt: resolveScheduledAt(context, namedSchedule, scheduledAt),
         batchId,
         correctsId: null,
         correctionReason: null,
       };
       const knownLimits = namedSchedule
-        ? getScheduleSubject(getKnownSchedule(namedSchedule, knownRules), occurredAt)
+        ? getScheduleSubject(getKnownSchedule(namedSchedule, knownRevisionId), occurredAt)
         : NO_LIMITS;
       // The author was never asked for a note, and refusing the record would lose the reading.
       const needsDefaultNote = payload.note === '' && isUnforeseenFail(value, subject, knownLimits);

@@ -132,7 +132,7 @@ export const PAYLOAD_BUILDERS: PayloadBuilders = {
       scheduleId,
       batchId,
       note: 'Door was open',
-      knownRules: { revisionId, workingDayEnd: '04:00' },
+      knownRevisionId: revisionId,
     }).payload,
   'record.correct': ({ ids }) => ({
     recordId: generateId(),

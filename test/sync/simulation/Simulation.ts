@@ -13,12 +13,17 @@ import { getActiveAccount } from '../../../src/stores/sessionStore';
 import { TEST_NOW, TEST_SITE_ID } from '../../support/domain';
 import { createTestOrganization, createTestUser, pullAllRows } from '../../support/server';
 import { ignoreApiError } from './FaultyTransport';
-import { PAYLOAD_GENERATORS } from './intentGenerators';
+import {
+  generateOpenCheckPayload,
+  PAYLOAD_GENERATORS,
+  type PayloadGenerator,
+} from './intentGenerators';
 import {
   assertEarliestFinalStates,
   assertExactlyOnce,
   assertLosersNotified,
   assertSameRows,
+  assertScheduledChecksKept,
   type SavedMutation,
 } from './invariants';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -32,6 +37,7 @@ export interface SeedResult {
   mutationCount: number;
   rejectedCount: number;
   supersededCount: number;
+  scheduledCheckCount: number;
   killCount: number;
   serverRestartCount: number;
 }
@@ -49,6 +55,7 @@ class Simulation {
   private readonly weightedSteps: [number, Step][] = [
     [25, (phone) => this.dispatchMutation(phone, this.random.drawElement(MUTATION_TYPES))],
     [25, (phone) => this.dispatchMutation(phone, this.random.drawElement(BATCH_MUTATION_TYPES))],
+    [8, (phone) => this.logOpenCheck(phone)],
     [18, (phone) => phone.runtime.syncNow()],
     [4, (phone) => this.dispatchDuringSync(phone)],
     [5, (phone) => (phone.transport.isOffline = this.random.drawBoolean(0.35))],
@@ -100,7 +107,11 @@ class Simulation {
     return deriveId(TEST_SITE_ID, `${this.seed}/${this.idCount}`);
   }
 
-  private async dispatchMutation(phone: SimulatedPhone, type: MutationType): Promise<void> {
+  private async dispatchMutation<Type extends MutationType>(
+    phone: SimulatedPhone,
+    type: Type,
+    generatePayload: PayloadGenerator<Type> = PAYLOAD_GENERATORS[type],
+  ): Promise<void> {
     const { session, replica, dispatcher, services } = phone.runtime;
     const author = getActiveAccount(session.getState())?.user;
     if (!author) return phone.switchUser(this.random.drawElement(phone.users));
@@ -110,11 +121,15 @@ class Simulation {
     const { random, site } = this;
     const now = services.getCurrentTime();
     const createId = () => this.createId();
-    const payload = PAYLOAD_GENERATORS[type]({ random, rows, site, now, createId });
+    const payload = generatePayload({ random, rows, site, now, createId });
     if (!payload) return;
     const intent = { ...({ type, payload } as MutationIntent), id: createId() };
     await dispatcher.dispatchMutations({ actor: author, siteId: site.id }, [intent]);
     this.savedMutations.set(intent.id, { type, author, phone });
+  }
+
+  private logOpenCheck(phone: SimulatedPhone): Promise<void> {
+    return this.dispatchMutation(phone, 'record.create', generateOpenCheckPayload);
   }
 
   private listMissingTypes(): MutationType[] {
@@ -195,6 +210,7 @@ class Simulation {
     const serverRows = await this.assertReplicasMatchServer();
     assertExactlyOnce(log, serverRows);
     assertEarliestFinalStates(serverRows);
+    const scheduledCheckCount = assertScheduledChecksKept(log, serverRows);
     const supersededCount = assertLosersNotified(log, serverRows);
     const rejectedCount = phones
       .flatMap(({ runtime }) => runtime.queue.getState().entries)
@@ -206,7 +222,14 @@ class Simulation {
     await this.assertReplicasMatchServer();
 
     const mutationCount = savedMutations.size;
-    return { mutationCount, rejectedCount, supersededCount, killCount, serverRestartCount };
+    return {
+      mutationCount,
+      rejectedCount,
+      supersededCount,
+      scheduledCheckCount,
+      killCount,
+      serverRestartCount,
+    };
   }
 }
 

@@ -3,11 +3,17 @@ import {
   calculateExpiry,
   compareKeys,
   generateLabelCode,
+  getLatestRevision,
   getSiteDate,
   getSiteSettings,
+  getSiteTimeOfDay,
   isBatchOpen,
+  isCheckOpen,
   isStageReachable,
+  listChecks,
+  requireRow,
   BATCH_STAGES,
+  MINUTE_MS,
   MINUTES_PER_DAY,
   type Batch,
   type MutationPayload,
@@ -38,7 +44,7 @@ export interface GeneratorContext {
 }
 
 /** Gives `undefined` when the phone shows no row that the mutation could act on. */
-type PayloadGenerator<Type extends MutationType> = (
+export type PayloadGenerator<Type extends MutationType> = (
   context: GeneratorContext,
 ) => MutationPayload<Type> | undefined;
 
@@ -88,6 +94,34 @@ function drawObservation({ random, createId }: GeneratorContext) {
   const value = random.drawInteger(-2, 9);
   return { recordId: createId(), value, result: 'pass' as const, note: 'Checked', photoId: null };
 }
+
+/** The first time is open at once, and the second closes it before the simulation ends. */
+function drawCheckTimes({ random, site, now }: GeneratorContext): string[] {
+  return [random.drawInteger(5, 30), random.drawInteger(100, 170)].map((minuteCount) =>
+    getSiteTimeOfDay(now + minuteCount * MINUTE_MS, site),
+  );
+}
+
+/** Logs a check that the phone shows as due or overdue, as the checklist does. */
+export const generateOpenCheckPayload: PayloadGenerator<'record.create'> = (context) => {
+  const { random, rows, site, now } = context;
+  const settings = getSiteSettings(rows, site.id);
+  const today = getSiteDate(now, site);
+  const openChecks = listChecks({
+    schedules: rows.schedules.values(),
+    records: rows.records.values(),
+    settings,
+    zone: site,
+    fromDate: addCalendarDays(today, -1),
+    toDate: today,
+    now,
+  }).filter(isCheckOpen);
+  if (openChecks.length === 0) return undefined;
+  const { scheduleId, scheduledAt, target } = random.drawElement(openChecks);
+  const knownRevisionId = getLatestRevision(requireRow(context, 'schedules', scheduleId)).id;
+  const check = { scheduleId, scheduledAt, target, knownRevisionId };
+  return buildCreateRecordIntent({ ...drawObservation(context), ...check }).payload;
+};
 
 export const PAYLOAD_GENERATORS: { [Type in MutationType]: PayloadGenerator<Type> } = {
   'item.create': (context) => ({
@@ -212,13 +246,17 @@ export const PAYLOAD_GENERATORS: { [Type in MutationType]: PayloadGenerator<Type
   'shoppingLine.remove': drawLine,
 
   'schedule.create': (context) => ({
-    ...buildCreateScheduleIntent({ target: drawName(context) }).payload,
+    ...buildCreateScheduleIntent({ target: drawName(context), timesOfDay: drawCheckTimes(context) })
+      .payload,
     scheduleId: context.createId(),
   }),
   'schedule.update': (context) => {
     const schedule = drawRow(context, 'schedules');
     const maxC = context.random.drawInteger(3, 8);
-    return schedule && { scheduleId: schedule.id, changes: { maxC } };
+    const changes = context.random.drawBoolean(0.5)
+      ? { maxC }
+      : { timesOfDay: drawCheckTimes(context) };
+    return schedule && { scheduleId: schedule.id, changes };
   },
   'record.create': (context) => {
     const scheduleId = drawRow(context, 'schedules')?.id ?? null;
@@ -235,6 +273,7 @@ export const PAYLOAD_GENERATORS: { [Type in MutationType]: PayloadGenerator<Type
     batchId: drawOpenBatch(context)?.id ?? null,
     name: drawName(context),
     valueC: 70,
+    knownRule: getSiteSettings(context.rows, context.site.id).coolingRule,
   }),
   'cooling.addReading': (context) => {
     const log = drawRow(context, 'coolingLogs', ({ result }) => result === null);
@@ -246,6 +285,7 @@ export const PAYLOAD_GENERATORS: { [Type in MutationType]: PayloadGenerator<Type
   'site.updateSettings': ({ random }) => ({
     datingMode: random.drawElement(['elapsed', 'dayCount'] as const),
     coolingRule: random.drawElement(['singleStage', 'twoStage'] as const),
+    workingDayEnd: random.drawElement(['00:00', '04:00', '10:30']),
   }),
   'site.setClosedDates': ({ random }) => ({
     dates: [`2027-12-2${random.drawInteger(4, 6)}`],

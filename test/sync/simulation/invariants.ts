@@ -98,6 +98,21 @@ export function assertLosersNotified(log: SimulationLog, serverRows: ReadonlyRow
   return supersededEvents.length;
 }
 
+/**
+ * Returns the number of scheduled checks that phones logged. Each has a record, even when the
+ * clock was wrong or another phone changed the schedule or the working day.
+ */
+export function assertScheduledChecksKept(log: SimulationLog, serverRows: ReadonlyRowMaps): number {
+  const recordIds = [...log.processedMutations.values()].flatMap(
+    ({ mutation: { type, payload } }) =>
+      type === 'record.create' && payload.scheduledAt !== null ? [payload.recordId] : [],
+  );
+  for (const recordId of recordIds) {
+    assert.ok(serverRows.records.has(recordId), `Scheduled record ${recordId} was rejected`);
+  }
+  return recordIds.length;
+}
+
 const STATUS_BY_CLOSING_EVENT_TYPE: Record<string, string> = {
   used: 'used',
   partialUse: 'used',
