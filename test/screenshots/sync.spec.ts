@@ -44,6 +44,19 @@ test('offline and back @main', async ({ page, openApp }) => {
   await captureScreen(page, 'sync-bar-saved');
 });
 
+test('a reprint on a stalled connection', async ({ page, openApp }) => {
+  await openApp({ role: 'staff', path: '/scan' });
+  await setNetworkCondition(page, 'stalled');
+  await scanDemoBatch(page, 'Chicken stock');
+  await clickButton(page, /^Reprint with fresh expiry/);
+  await page.getByRole('dialog').getByRole('button', { name: /print/i }).click();
+  const bar = page.getByRole('button', { name: 'Sending – 1 change pending' });
+  await expect(bar).toBeVisible({ timeout: 15_000 });
+  await captureScreen(page, 'sync-bar-sending');
+  await bar.click();
+  await captureScreen(page, 'sync-sending');
+});
+
 test('nothing pending, then faults of the phone', async ({ page, openApp }) => {
   await openApp({ role: 'staff', path: '/sync' });
   await captureScreen(page, 'sync-empty');
