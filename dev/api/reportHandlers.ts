@@ -1,7 +1,6 @@
 import {
   assertPermission,
   createDefaultSiteSettings,
-  DomainError,
   REPORTS,
   type CsvRow,
   type ReportContext,
@@ -9,6 +8,7 @@ import {
   type reportRoutes,
 } from '@lidmark/domain';
 import { createReportSource } from './createReportSource';
+import { createDemoPdf } from './demoPdf';
 import { formatCsv } from './formatCsv';
 import type { FakeHandlers, UserContext } from './handlerTypes';
 
@@ -33,9 +33,9 @@ function createReportContext(
   };
 }
 
-function refusePdf(context: UserContext, { query }: { query: { siteId: string } }): never {
+function exportDemoPdf(context: UserContext, { query }: { query: { siteId: string } }) {
   requireExportSite(context, query.siteId);
-  throw new DomainError('unavailable', 'The in-memory Api renders no PDF; use npm run dev');
+  return createDemoPdf();
 }
 
 export const reportHandlers: FakeHandlers<typeof reportRoutes> = {
@@ -50,6 +50,6 @@ export const reportHandlers: FakeHandlers<typeof reportRoutes> = {
     return formatCsv(rows);
   },
 
-  exportInspectionPack: refusePdf,
-  exportAllergenMatrix: refusePdf,
+  exportInspectionPack: exportDemoPdf,
+  exportAllergenMatrix: exportDemoPdf,
 };

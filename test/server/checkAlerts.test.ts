@@ -3,7 +3,12 @@ import { sendCheckAlerts } from '../../server/src/alerts/sendCheckAlerts';
 import { users } from '../../server/src/database/schema';
 import { createSmtpMailer, type Mailer } from '../../server/src/mail/mailer';
 import { TEST_NOW } from '../support/domain';
-import { createTestRecord, createTestSchedule, type RowOwner } from '../support/reports/reportRows';
+import {
+  createTestRecord,
+  createTestSchedule,
+  createUnfinishedCoolingLog,
+  type RowOwner,
+} from '../support/reports/reportRows';
 import {
   createTestOrganization,
   createTestSite,
@@ -64,6 +69,18 @@ test('mails a failed record with its reading and corrective action', async () =>
       text: expect.stringMatching(/Mon 11 Jan, 09:00[^]*8.0 °C[^]*Moved the crème/),
     },
   ]);
+});
+
+test.each([
+  ['07:45', ['Missed check at Main kitchen: Beef ragù']],
+  ['07:46', []],
+])('at 09:30, an unfinished cooling log from %s gives the mails %j', async (time, expected) => {
+  const coolingLogs = [createUnfinishedCoolingLog(owner, `2027-01-11T${time}Z`)];
+  await seedRows(server, site.orgId, { coolingLogs });
+
+  await runAlertJob();
+
+  expect(listMails().map(({ subject }) => subject)).toEqual(expected);
 });
 
 test("mails yesterday's missed check, but not today's overdue one", async () => {

@@ -68,6 +68,26 @@ describe('the inspection pack', () => {
     );
   });
 
+  test("lists a scheduled check's note", async () => {
+    const schedule = createTestSchedule(owner, '2026-12-31T00:00Z');
+    const occurrence = { scheduleId: schedule.id, scheduledAt: Date.parse('2026-12-31T08:00Z') };
+    const record = createTestRecord(owner, '2026-12-31T08:01Z', {
+      ...occurrence,
+      note: 'Seal worn',
+    });
+
+    expect(await readPackText({ schedules: [schedule], records: [record] })).toContain(
+      '08:00 Walk-in fridge Seal worn',
+    );
+  });
+
+  test('gives the server time of a record that arrived more than an hour after it was made', async () => {
+    const updatedAt = Date.parse('2026-12-12T15:30Z');
+    const records = [createTestRecord(owner, '2026-12-10T08:00Z', { updatedAt })];
+
+    expect(await readPackText({ records })).toContain('Synced 12 Dec 15:30');
+  });
+
   test('lists a fail with its corrective action', async () => {
     const fields = { value: 8, result: 'fail', note: 'Moved the crème' } as const;
     const records = [createTestRecord(owner, '2026-12-10T08:00Z', fields)];
@@ -91,6 +111,18 @@ describe('the inspection pack', () => {
     const coolingLogs = [createUnfinishedCoolingLog(owner, '2026-12-10T14:00Z')];
 
     expect(await readPackText({ coolingLogs })).toMatch(/Beef ragù .* Not finished 74.0 °C/);
+  });
+
+  test('lists a failed delivery check as rejected', async () => {
+    const fields = {
+      type: 'delivery',
+      target: 'Mussels',
+      result: 'fail',
+      note: 'Sent back',
+    } as const;
+    const records = [createTestRecord(owner, '2026-12-10T08:00Z', fields)];
+
+    expect(await readPackText({ records })).toContain('Mussels Rejected 3.0 °C Sent back');
   });
 
   test('lists a delivery with its supplier and batch code', async () => {
@@ -133,11 +165,21 @@ describe('the inspection pack', () => {
 });
 
 describe('the allergen matrix', () => {
-  async function readMatrixText(items: RowLists['items']) {
+  async function readMatrixPages(items: RowLists['items']) {
     await seedRows(server, site.orgId, { items });
     const bytes = await admin.callRoute('exportAllergenMatrix', { query: { siteId: site.id } });
-    return (await extractPdfPages(bytes)).join(' ');
+    return extractPdfPages(bytes);
   }
+
+  async function readMatrixText(items: RowLists['items']) {
+    return (await readMatrixPages(items)).join(' ');
+  }
+
+  test('repeats on the second page that cross-contact is not covered', async () => {
+    const items = Array.from({ length: 12 }, () => createTestItem({ siteId: site.id }));
+
+    expect((await readMatrixPages(items))[1]).toContain('Cross-contact');
+  });
 
   test('lists items by name with their allergens', async () => {
     const text = await readMatrixText([

@@ -1,13 +1,17 @@
 import {
   addCalendarDays,
+  describeCoolingRule,
   formatTemperature,
   formatTemperatureLimits,
   getOriginalRecordId,
   getSiteDate,
   HOUR_MS,
+  listCoolingProgress,
   MINUTE_MS,
   readCheckDays,
+  REPORT_RECORD_TYPE_NAMES,
   resolveCorrections,
+  toTimeSpan,
   type ReportContext,
   type SafetyRecord,
   type Site,
@@ -24,7 +28,7 @@ const ALERT_WINDOW_MS = 48 * HOUR_MS;
 const MISSED_CHECK_DELAY_MS = 15 * MINUTE_MS;
 
 export interface CheckAlert {
-  /** Identifies the failed record or the missed check. */
+  /** Identifies the failed record, the missed check or the overdue cooling log. */
   key: string;
   kind: 'failed' | 'missed';
   target: string;
@@ -36,6 +40,7 @@ function listFailDetails(record: SafetyRecord, { site, getPersonName }: ReportCo
   const unit = site.temperatureUnit;
   const limits = formatTemperatureLimits(record, unit);
   return [
+    `Type: ${REPORT_RECORD_TYPE_NAMES[record.type]}`,
     ...(record.value === null ? [] : [`Reading: ${formatTemperature(record.value, unit)}`]),
     ...(limits === '' ? [] : [`Limits: ${limits}`]),
     `Logged by: ${getPersonName(record.userId)}`,
@@ -63,15 +68,38 @@ async function listFailedRecords(database: Database, context: ReportContext) {
     }));
 }
 
+function shouldReportMissed(closedAt: number, now: number): boolean {
+  const ageMs = now - closedAt;
+  return ageMs >= MISSED_CHECK_DELAY_MS && ageMs <= ALERT_WINDOW_MS;
+}
+
 async function listMissedChecks(context: ReportContext): Promise<CheckAlert[]> {
   const alerts: CheckAlert[] = [];
   for await (const days of readCheckDays(context)) {
-    for (const { key, status, closesAt, target, scheduledAt } of days.flatMap(
-      (day) => day.checks,
-    )) {
-      const ageMs = context.now - closesAt;
-      if (status !== 'missed' || ageMs < MISSED_CHECK_DELAY_MS || ageMs > ALERT_WINDOW_MS) continue;
+    const checks = days.flatMap((day) => day.checks);
+    for (const { key, status, closesAt, target, scheduledAt } of checks) {
+      if (status !== 'missed' || !shouldReportMissed(closesAt, context.now)) continue;
       alerts.push({ key: `missed/${key}`, kind: 'missed', target, at: scheduledAt, details: [] });
+    }
+  }
+  return alerts;
+}
+
+/** An abandoned cooling log never makes a record, so it is reported as a missed check. */
+async function listOverdueCooling({ source, range, site, now }: ReportContext) {
+  const alerts: CheckAlert[] = [];
+  for await (const logs of source.readCoolingLogs(toTimeSpan(range, site))) {
+    for (const { log, deadline } of listCoolingProgress(logs)) {
+      if (!shouldReportMissed(deadline, now)) continue;
+      const ruleText = describeCoolingRule(log.rule, site.temperatureUnit);
+      const details = [`Cooling was not finished in time. The rule is ${ruleText}.`];
+      alerts.push({
+        key: `missed/${log.id}`,
+        kind: 'missed',
+        target: log.name,
+        at: deadline,
+        details,
+      });
     }
   }
   return alerts;
@@ -92,6 +120,7 @@ export async function listCheckAlerts(
   const alerts = [
     ...(await listFailedRecords(database, context)),
     ...(await listMissedChecks(context)),
+    ...(await listOverdueCooling(context)),
   ];
   return alerts.sort((left, right) => left.at - right.at);
 }

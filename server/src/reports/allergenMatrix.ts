@@ -24,6 +24,8 @@ const ALLERGEN_COLUMN_WIDTH = 36;
 const HEADER_HEIGHT = 68;
 const PADDING = 6;
 const DOT_RADIUS = 6;
+const LEGEND_TEXT =
+  'A tick means that the item contains the allergen, as listed in the catalog. Cross-contact in the kitchen is not covered.';
 
 type MatrixItem = Pick<CatalogItem, 'name' | 'category' | 'allergens'>;
 
@@ -35,7 +37,9 @@ function getColumnLeft(writer: PdfWriter, allergenIndex: number): number {
   return PAGE_MARGIN + getNameWidth(writer) + allergenIndex * ALLERGEN_COLUMN_WIDTH;
 }
 
+/** Includes the legend, because a single page may be pinned up or handed to a guest. */
 function drawHeader(writer: PdfWriter): void {
+  writer.drawParagraph([{ text: LEGEND_TEXT }], 10);
   const { document, contentWidth, y } = writer;
   const bottom = y + HEADER_HEIGHT - PADDING;
   document
@@ -102,9 +106,6 @@ function sortByName(items: MatrixItem[]): MatrixItem[] {
 
 async function* drawMatrix(writer: PdfWriter, items: MatrixItem[]): DrawingSteps {
   drawTitleBlock(writer);
-  const text =
-    'A tick means that the catalog lists the allergen for the item. Cross-contact in the kitchen is not covered.';
-  writer.drawParagraph([{ text }], 10);
   if (items.length === 0) {
     writer.drawParagraph([{ text: 'The catalog has no items yet.', style: 'lead' }], 0);
     return;

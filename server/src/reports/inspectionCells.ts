@@ -2,13 +2,19 @@ import {
   formatSiteTime,
   formatTemperature,
   formatTemperatureLimits,
+  getLatestRecord,
   getSiteTimeOfDay,
+  HOUR_MS,
   REPORT_RECORD_TYPE_NAMES,
   type CheckResult,
+  type RecordEntry,
   type ReportContext,
   type SafetyRecord,
 } from '@lidmark/domain';
 import type { PdfText } from '../pdf/pdfTheme';
+
+/** A record that arrives later than this shows its server time too. */
+const NOTABLE_SYNC_DELAY_MS = HOUR_MS;
 
 export function createCaption(text: string): PdfText {
   return { text, style: 'caption', color: 'secondary' };
@@ -19,6 +25,14 @@ export function createTimeCell(instant: number, { site }: ReportContext): PdfTex
     { text: formatSiteTime(instant, site, 'd MMM yyyy') },
     createCaption(getSiteTimeOfDay(instant, site)),
   ];
+}
+
+/** The time of a record comes from the phone, so a late arrival is shown beside its author. */
+export function createAuthorCell(record: SafetyRecord, context: ReportContext): PdfText[] {
+  const author = { text: context.getPersonName(record.userId) };
+  if (record.updatedAt - record.at <= NOTABLE_SYNC_DELAY_MS) return [author];
+  const timeText = formatSiteTime(record.updatedAt, context.site, 'd MMM HH:mm');
+  return [author, createCaption(`Synced ${timeText}`)];
 }
 
 export function createResultText(result: CheckResult): PdfText {
@@ -33,6 +47,15 @@ export function formatReading({ value }: SafetyRecord, { site }: ReportContext):
 
 export function createOutcomeCell(record: SafetyRecord, context: ReportContext): PdfText[] {
   return [createResultText(record.result), { text: formatReading(record, context) }];
+}
+
+export function createNoteCell(entry: RecordEntry): PdfText[] {
+  const latest = getLatestRecord(entry);
+  return [
+    { text: latest.note },
+    createCaption(latest === entry ? '' : 'Corrected: see Corrections'),
+    createCaption(latest.photoId === null ? '' : 'Photo in the app'),
+  ];
 }
 
 export function createTargetCell(record: SafetyRecord, { site }: ReportContext): PdfText[] {

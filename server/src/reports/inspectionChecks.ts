@@ -12,7 +12,12 @@ import {
 } from '@lidmark/domain';
 import type { PdfRow } from '../pdf/PdfTable';
 import type { PdfText } from '../pdf/pdfTheme';
-import { createCaption, createResultText, formatReading } from './inspectionCells';
+import {
+  createAuthorCell,
+  createCaption,
+  createResultText,
+  formatReading,
+} from './inspectionCells';
 import type { InspectionSection } from './inspectionSections';
 
 const STATUS_TEXTS: Record<CheckStatus, PdfText> = {
@@ -28,7 +33,7 @@ function toRecordRow(
   isLate: boolean,
   context: ReportContext,
 ): PdfRow {
-  const { site, getPersonName } = context;
+  const { site } = context;
   const timeText = getSiteTimeOfDay(original.at, site);
   return {
     fill: latest.result === 'fail' ? 'dangerTint' : undefined,
@@ -39,7 +44,7 @@ function toRecordRow(
       formatReading(latest, context),
       [createResultText(latest.result), createCaption(latest === original ? '' : 'Corrected')],
       isLate ? [{ text: `${timeText} late`, style: 'strong', color: 'warning' }] : timeText,
-      getPersonName(original.userId),
+      createAuthorCell(original, context),
     ],
   };
 }

@@ -13,10 +13,14 @@ import type { Database } from '../database/database';
 import type { PdfColumn, PdfRow } from '../pdf/PdfTable';
 import { readDeliveries } from './batchEntries';
 import {
+  createAuthorCell,
   createCaption,
+  createNoteCell,
   createOutcomeCell,
+  createResultText,
   createTargetCell,
   createTimeCell,
+  formatReading,
 } from './inspectionCells';
 
 export interface InspectionSection {
@@ -30,9 +34,9 @@ export interface InspectionSection {
 export function listRecordColumns(targetHeading: string, noteHeading: string): PdfColumn[] {
   return [
     { heading: 'When', width: 68 },
-    { heading: targetHeading, width: 125 },
+    { heading: targetHeading, width: 140 },
     { heading: 'Result', width: 60 },
-    { heading: noteHeading, width: 180 },
+    { heading: noteHeading, width: 165 },
     { heading: 'By', width: 90 },
   ];
 }
@@ -41,17 +45,12 @@ export function listRecordColumns(targetHeading: string, noteHeading: string): P
 function readObservationRows(context: ReportContext, isIncluded: (entry: RecordEntry) => boolean) {
   return flatMapPages(readRecordEntries(context), (entry): PdfRow[] => {
     if (entry.correctsId !== null || !isIncluded(entry)) return [];
-    const latest = getLatestRecord(entry);
     const cells = [
       createTimeCell(entry.at, context),
       createTargetCell(entry, context),
-      createOutcomeCell(latest, context),
-      [
-        { text: latest.note },
-        createCaption(latest === entry ? '' : 'Corrected: see Corrections'),
-        createCaption(latest.photoId === null ? '' : 'Photo in the app'),
-      ],
-      context.getPersonName(entry.userId),
+      createOutcomeCell(getLatestRecord(entry), context),
+      createNoteCell(entry),
+      createAuthorCell(entry, context),
     ];
     return [{ cells }];
   });
@@ -79,12 +78,35 @@ export function buildUnscheduledSection(context: ReportContext): InspectionSecti
   };
 }
 
+function toDeliveryCheckRow(entry: RecordEntry, context: ReportContext): PdfRow {
+  const latest = getLatestRecord(entry);
+  const isAccepted = latest.result === 'pass';
+  const resultText = {
+    ...createResultText(latest.result),
+    text: isAccepted ? 'Accepted' : 'Rejected',
+  };
+  return {
+    fill: isAccepted ? undefined : 'dangerTint',
+    cells: [
+      createTimeCell(entry.at, context),
+      entry.target,
+      [resultText, { text: formatReading(latest, context) }],
+      createNoteCell(entry),
+      createAuthorCell(entry, context),
+    ],
+  };
+}
+
 export function buildDeliveryCheckSection(context: ReportContext): InspectionSection {
   return {
     title: 'Delivery checks',
     description: 'The condition of goods on arrival.',
     columns: listRecordColumns('Delivery', 'Note'),
-    rows: readObservationRows(context, ({ type }) => type === 'delivery'),
+    rows: flatMapPages(readRecordEntries(context), (entry) =>
+      entry.type === 'delivery' && entry.correctsId === null
+        ? [toDeliveryCheckRow(entry, context)]
+        : [],
+    ),
   };
 }
 
