@@ -24,6 +24,9 @@ function createFastify({ tls, tlsProxyAddresses, logLevel }: ServerConfig): Fast
     logger: { level: logLevel, serializers: logSerializers },
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default refuses the whole body, so one mutation with such a key would block its push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     frameworkErrors: handleError,
     // Requests that arrive during shutdown are served: Fastify's own 503 body has no error code.
     return503OnClosing: false,

@@ -141,7 +141,7 @@ describe('routes', () => {
 });
 
 describe('request bodies', () => {
-  const bodies = ['', '{', 'null', '[]', '1e999', '"\0"', '{"__proto__":{}}', '['.repeat(100_000)];
+  const bodies = ['', '{', 'null', '[]', '1e999', '"\0"', '['.repeat(100_000)];
   const routeNames = ROUTE_NAMES.filter((name) => {
     const { body, upload }: RouteDefinition = apiRoutes[name];
     return body && !upload;
@@ -239,6 +239,14 @@ describe('boundary values', () => {
     expect(await attemptRequest(server, request, admin.accessToken)).toEqual({
       outcome: 'invalid_request',
       message: expect.stringContaining('email'),
+    });
+  });
+
+  test('a __proto__ key in a payload is ignored', async () => {
+    const payload = JSON.parse('{"__proto__": {"datingMode": "unknown"}}');
+
+    expect(await pushWithField('site.updateSettings', ['payload'], payload)).toEqual({
+      outcome: 'ok',
     });
   });
 
