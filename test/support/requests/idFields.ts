@@ -17,6 +17,7 @@ const ROW_BY_FIELD: Record<string, keyof RowIds> = {
   parentId: 'batchId',
   correctsId: 'recordId',
   knownEventIds: 'eventId',
+  knownRevisionId: 'revisionId',
   afterId: 'recordId',
   'getRecord id': 'recordId',
   'getPhoto id': 'photoId',
@@ -39,7 +40,7 @@ const OUTCOME_BY_FIELD: Record<string, Outcome> = {
   beforeId: 'ok',
   // These ids are looked up only inside their own batch, schedule or list.
   knownEventIds: 'ok',
-  revisionId: 'ok',
+  knownRevisionId: 'ok',
   'shoppingLine.add id': 'ok',
   'shoppingLine.remove lineId': 'ok',
   // A photo may be uploaded after its record. Reading it checks the photo's own site.
