@@ -6,10 +6,19 @@ import {
   type Database,
   type Queryable,
 } from '../database/database';
+import { KeyedSemaphore } from '../database/KeyedSemaphore';
 import { organizations } from '../database/schema';
 
 /** A pull never splits a version, so a larger write takes several versions. */
 export const MAX_ROWS_PER_VERSION = 500;
+
+/** One write holds the lock while the next waits for it in PostgreSQL. */
+const CONNECTIONS_PER_ORGANIZATION = 2;
+/** Below the app's request timeout, so that no write starts after its phone has given up. */
+const WRITE_QUEUE_TIMEOUT_MS = 10_000;
+
+// Further writes wait here: blocked on one organization's lock, they would take the whole pool.
+const writeQueue = new KeyedSemaphore(CONNECTIONS_PER_ORGANIZATION, WRITE_QUEUE_TIMEOUT_MS);
 
 /** A transaction that holds its organization's version lock. */
 export interface LockedWrite {
@@ -42,7 +51,9 @@ export function runLockedWrite<Result>(
   orgId: string,
   work: (write: LockedWrite) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(database, async (transaction) =>
-    work({ transaction, orgId, ...(await incrementVersion(transaction, orgId)) }),
+  return writeQueue.runTask(orgId, () =>
+    runTransaction(database, async (transaction) =>
+      work({ transaction, orgId, ...(await incrementVersion(transaction, orgId)) }),
+    ),
   );
 }
