@@ -40,6 +40,13 @@ test('new item with a duplicate name and no shelf life', async ({ page, openApp 
   await captureScreen(page, 'catalog-new-invalid');
 });
 
+test('item picker', async ({ page, openApp }) => {
+  await openApp({ role: 'staff', path: '/receive' });
+  await page.getByRole('button', { name: /Choose an item/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Choose an item' })).toBeVisible();
+  await captureScreen(page, 'catalog-item-picker');
+});
+
 test('empty catalog', async ({ page, openApp }) => {
   await openApp({ role: 'manager', path: '/catalog', isEmpty: true });
   await captureScreen(page, 'catalog-empty');

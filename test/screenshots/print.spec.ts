@@ -1,3 +1,4 @@
+import { ALLERGEN_NAMES } from '@lidmark/domain';
 import type { Page } from '@playwright/test';
 import { captureScreen, expect, test } from '../support/e2e';
 
@@ -68,6 +69,26 @@ test('printer not set up', async ({ page, openApp }) => {
   await openApp({ role: 'staff', path: '/print', hasPrinter: false });
   await pressButton(page, /^Print [A-Z]/);
   await captureScreen(page, 'print-no-printer');
+});
+
+test('label too small', async ({ page, openApp }) => {
+  await openApp({ role: 'staff', path: '/print' });
+  await pressButton(page, 'Printer ready');
+  await page.getByRole('radio', { name: '51 × 25 mm' }).click();
+  await pressButton(page, 'Save printer');
+  await pressButton(page, 'Custom item');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Staff buffet');
+  await page.getByRole('textbox', { name: 'Shelf life' }).fill('1');
+  for (const { name } of Object.values(ALLERGEN_NAMES)) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('This label can’t be printed')).toBeVisible();
+  await captureScreen(page, 'print-form-too-small');
+
+  await pressButton(page, 'Print 1 label');
+  await expect(page.getByText('Label too small for Staff buffet')).toBeVisible();
+  await captureScreen(page, 'print-label-too-small');
 });
 
 test('wrong clock', async ({ page, openApp }) => {

@@ -27,7 +27,7 @@ const COOLING_TILE: ActionTile = {
   value: 'startCooling',
   label: 'Start cooling',
   icon: 'thermometer-outline',
-  detail: 'Log the temperature',
+  detail: 'Log a reading',
 };
 
 interface MoreActionsSheetProps extends BatchWithItem {
