@@ -29,6 +29,7 @@ export default function RootLayout() {
             <Stack screenOptions={STACK_OPTIONS}>
               <Stack.Protected guard={phase === 'ready'}>
                 <Stack.Screen name="(app)" />
+                <Stack.Screen name="+not-found" />
               </Stack.Protected>
               <Stack.Protected guard={phase === 'locked'}>
                 <Stack.Screen name="(auth)/switch-user" />

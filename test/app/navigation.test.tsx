@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
-import { renderApp, renderAppAs, restartApp, runInApp } from '../support/app';
+import { pressButton, renderApp, renderAppAs, restartApp, runInApp } from '../support/app';
 
 test('opens Sign In when nobody is signed in', async () => {
   const app = await renderApp();
@@ -44,4 +44,18 @@ test('keeps the session across a restart without a connection', async () => {
   const restartedApp = await restartApp(app);
 
   expect(restartedApp.getPathname()).toBe('/');
+});
+
+test('opens Home from an unknown link', async () => {
+  const app = await renderAppAs('staff', { initialUrl: '/no-such-screen' });
+
+  await pressButton('Go to Home');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('redirects an unknown link to Sign In when nobody is signed in', async () => {
+  const app = await renderApp({ initialUrl: '/no-such-screen' });
+
+  expect(app.getPathname()).toBe('/sign-in');
 });
