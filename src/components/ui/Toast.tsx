@@ -54,6 +54,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
+    // Separates the toast from a status bar of the same colour below it.
+    borderWidth: sizes.outline,
+    borderColor: colors.background,
   },
   // The toast covers the header, whose back button must stay usable.
   touchTransparent: { pointerEvents: 'none' },
