@@ -1,18 +1,14 @@
 import {
   generateId,
   getLatestRevision,
-  isInsideCheckWindow,
   type CheckResult,
-  type CheckSchedule,
   type CheckType,
   type MutationIntent,
   type ResolvedRecord,
 } from '@lidmark/domain';
 import type { CapturedPhoto } from '../services/device/interfaces';
-import { enqueuePhoto } from '../stores/photoUploads';
 import { runAction } from '../utils/runAction';
 import { useAppRuntime } from './useAppRuntime';
-import { useWorkingDayRules } from './useDayLog';
 import { useRows } from './useRows';
 import { useSite, useUser } from './useSession';
 
@@ -38,23 +34,16 @@ export function useSaveRecord() {
   const actor = useUser();
   const siteId = useSite().id;
   const schedules = useRows('schedules');
-  const rules = useWorkingDayRules();
 
   function saveWithPhoto(
     photo: CapturedPhoto | null,
     buildIntent: (photoId: string | null) => MutationIntent,
   ): Promise<boolean> {
     return runAction(async () => {
-      const photoId = photo && (await enqueuePhoto(runtime, photo, { siteId, userId: actor.id }));
+      const photoId =
+        photo && (await runtime.photoUploads.enqueuePhoto(photo, { siteId, userId: actor.id }));
       await runtime.dispatcher.dispatchMutations({ actor, siteId }, [buildIntent(photoId)]);
     });
-  }
-
-  /** A check that closed while its form was open is saved as an unscheduled record. */
-  function getOpenScheduledAt(schedule: CheckSchedule | undefined, scheduledAt: number | null) {
-    if (!schedule || scheduledAt === null) return null;
-    const now = runtime.services.getCurrentTime();
-    return isInsideCheckWindow(schedule, scheduledAt, now, rules) ? scheduledAt : null;
   }
 
   function createRecord(subject: RecordSubject, { photo, ...observation }: Observation) {
@@ -69,11 +58,9 @@ export function useSaveRecord() {
         target,
         photoId,
         scheduleId,
-        scheduledAt: getOpenScheduledAt(schedule, scheduledAt),
+        scheduledAt,
         batchId: null,
-        knownRules: schedule
-          ? { revisionId: getLatestRevision(schedule).id, workingDayEnd: rules.workingDayEnd }
-          : undefined,
+        knownRevisionId: schedule && getLatestRevision(schedule).id,
       },
     }));
   }

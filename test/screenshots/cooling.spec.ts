@@ -18,6 +18,24 @@ test('starting and passing a cooling log @main', async ({ page, openApp }) => {
   await captureScreen(page, 'cooling-passed');
 });
 
+test('stopping early and correcting the final reading', async ({ page, openApp }) => {
+  await openApp({ role: 'staff', path: '/records?tab=cooling' });
+  await pressButton(page, /Beef ragù/);
+  await pressButton(page, /Stop cooling early/);
+  await typeTemperature(page, '30');
+  await captureScreen(page, 'cooling-stop-early');
+  await pressButton(page, 'Next: add a note');
+  await page.getByRole('checkbox', { name: 'Reheated the food' }).click();
+  await pressButton(page, 'Save reading');
+  await pressButton(page, 'Open the record');
+  await pressButton(page, 'Correct this record');
+  await page.getByLabel('Reason for the correction').fill('Probe was not in the centre');
+  await captureScreen(page, 'cooling-correction');
+  await pressButton(page, 'Save correction');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'cooling-corrected');
+});
+
 test('an overdue cooling log', async ({ page, openApp }) => {
   await openApp({ role: 'staff' });
   await advanceMinutes(page, 75);

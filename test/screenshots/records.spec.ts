@@ -104,12 +104,21 @@ test('schedule editing and site rules', async ({ page, openApp }) => {
   await pressButton(page, 'Stop this check');
   await captureScreen(page, 'schedule-stop');
   await pressButton(page, 'Stop check');
+  await pressButton(page, /Walk-in fridge/);
+  await captureScreen(page, 'schedule-stopped');
+  await pressButton(page, 'Back');
   await pressButton(page, /Cooling rule/);
   await captureScreen(page, 'schedules-cooling-rule');
   await pressButton(page, 'Close');
   await pressButton(page, /Closed days/);
   await pressButton(page, 'Add closed days');
   await captureScreen(page, 'schedules-closed-days');
+});
+
+test('a record that does not exist', async ({ page, openApp }) => {
+  await openApp({ role: 'staff', path: '/records/unknown', isEmpty: true });
+  await expect(page.getByText('Record not found')).toBeVisible();
+  await captureScreen(page, 'records-not-found');
 });
 
 test('empty states', async ({ page, openApp }) => {

@@ -10,8 +10,8 @@ import { openBatch } from '../../../src/components/batch/BatchRow';
 import { CoolingCountdown } from '../../../src/components/cooling/CoolingCountdown';
 import { CoolingReadings } from '../../../src/components/cooling/CoolingReadings';
 import { CoolingReadingSheet } from '../../../src/components/cooling/CoolingReadingSheet';
+import { CoolingResult } from '../../../src/components/cooling/CoolingResult';
 import {
-  AlertBanner,
   Button,
   EmptyView,
   ListGroup,
@@ -60,9 +60,7 @@ export default function CoolingLogScreen() {
         )
       }
     >
-      {progress && <CoolingCountdown progress={progress} />}
-      {log.result === 'pass' && <AlertBanner tone="success" title="Pass: cooled in time" />}
-      {log.result === 'fail' && <AlertBanner tone="danger" title="Fail: not cooled in time" />}
+      {progress ? <CoolingCountdown progress={progress} /> : <CoolingResult log={log} />}
       <CoolingReadings log={log} />
       <ListGroup>
         {batchId !== null && <ListItem title="Open the batch" onPress={() => openBatch(batchId)} />}

@@ -33,9 +33,14 @@ export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): s
     .join(', then ');
 }
 
-/** Rounds up, so that a reading that was seconds too late never shows as within the time. */
+/** Agrees with the two clock times, except that a reading seconds too late never shows as in time. */
 export function countElapsedMinutes(log: CoolingLog, reading: CoolingReading): number {
-  return Math.ceil((reading.at - log.startedAt) / MINUTE_MS);
+  const minuteCount = Math.floor(reading.at / MINUTE_MS) - Math.floor(log.startedAt / MINUTE_MS);
+  const isSecondsLate = COOLING_TARGETS[log.rule].some(
+    (target) =>
+      minuteCount === target.withinMinutes && reading.at > getCoolingDeadline(log, target),
+  );
+  return isSecondsLate ? minuteCount + 1 : minuteCount;
 }
 
 function getCoolingDeadline(log: CoolingLog, target: CoolingTarget): number {

@@ -19,6 +19,7 @@ import { z } from 'zod';
 import { useDispatch } from '../../hooks/useDispatch';
 import { useSiteSettings } from '../../hooks/useRows';
 import { useSite } from '../../hooks/useSession';
+import { spacing } from '../../theme';
 import { showToast } from '../../utils/showToast';
 import { TemperatureKeypad } from '../records/TemperatureKeypad';
 import { TemperatureReadout } from '../records/TemperatureReadout';
@@ -77,13 +78,15 @@ export function StartCoolingForm({ batch }: { batch: Batch | undefined }) {
       {!batch && (
         <FormTextField control={control} name="name" label="Food" placeholder="e.g. Cooked rice" />
       )}
-      <View style={styles.reading}>
-        <TemperatureReadout
-          text={field.value}
-          verdict={{ label: error ?? 'Temperature now', tone: error ? 'danger' : 'neutral' }}
-        />
+      <View style={styles.entry}>
+        <View style={styles.reading}>
+          <TemperatureReadout
+            text={field.value}
+            verdict={{ label: error ?? 'Temperature now', tone: error ? 'danger' : 'neutral' }}
+          />
+        </View>
+        <TemperatureKeypad text={field.value} onChange={field.onChange} />
       </View>
-      <TemperatureKeypad text={field.value} onChange={field.onChange} />
       <AppText variant="caption" color="textSecondary" align="center">
         To pass: {describeCoolingRule(coolingRule, unit)}.
       </AppText>
@@ -92,4 +95,7 @@ export function StartCoolingForm({ batch }: { batch: Batch | undefined }) {
   );
 }
 
-const styles = StyleSheet.create({ reading: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  entry: { flexGrow: 1, gap: spacing.xs, marginTop: -spacing.sm },
+  reading: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -5,7 +5,9 @@ import {
   toTemperatureText,
 } from '@lidmark/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSite } from '../../hooks/useSession';
+import { spacing } from '../../theme';
 import { Button, FormSheet, ListItem, type IconName } from '../ui';
 import { TemperatureKeypad } from './TemperatureKeypad';
 import { TemperatureReadout } from './TemperatureReadout';
@@ -45,13 +47,30 @@ function KeypadSheet(props: TemperatureFieldProps & { onClose: () => void }) {
     onClose();
   }
 
+  function handleClear() {
+    onChange(null);
+    onClose();
+  }
+
   return (
     <FormSheet
       isOpen
       onClose={onClose}
       isDirty={text !== initialText}
       title={label}
-      footer={<Button label="Done" onPress={handleDone} />}
+      footer={
+        <View style={styles.footer}>
+          {isOptional && value !== null && (
+            <Button
+              label="Leave blank"
+              variant="secondary"
+              onPress={handleClear}
+              style={styles.button}
+            />
+          )}
+          <Button label="Done" onPress={handleDone} style={styles.button} />
+        </View>
+      }
     >
       <TemperatureReadout text={text} verdict={error ? { label: error, tone: 'danger' } : null} />
       <TemperatureKeypad text={text} onChange={handleType} />
@@ -77,3 +96,8 @@ export function TemperatureField(props: TemperatureFieldProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -80,9 +80,9 @@ export function getReadingBadge(
   return { ...badge, label: joinDetails(badge.label, cause) };
 }
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the parts that are present with a middle dot. A temperature never wraps before its unit. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(' · ').replaceAll(' °', '\u00A0°');
 }
 
 /** Formats as `Due 08:00 · 0 to 5 °C`. */

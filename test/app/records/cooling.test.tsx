@@ -77,6 +77,27 @@ test('a reading that meets the rule in time makes a passing record', async () =>
   ]);
 });
 
+test('correcting the final reading to a warm one fails the log', async () => {
+  const app = await startCooling();
+  const logPath = app.getPathname();
+  await advanceMinutes(app, 80);
+  await pressButton('Add a reading');
+  await typeTemperature('5');
+  await pressButton('Save reading');
+
+  await pressButton('Open the record');
+  await pressButton('Correct this record');
+  await pressButton(/change the temperature/);
+  await typeTemperature('50');
+  await pressButton('Next: add a note');
+  await fillField('Reason for the correction', 'Typing mistake');
+  await pressByRole('checkbox', 'Threw food away');
+  await pressButton('Save correction');
+  await openUrl(logPath);
+
+  expect(screen.getByText('Fail: not cooled in time')).toBeOnTheScreen();
+});
+
 test('an overdue log shows a banner and vibrates on another screen', async () => {
   const app = await startCooling();
   await openUrl('/records');

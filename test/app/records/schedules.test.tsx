@@ -65,6 +65,17 @@ test('removes a limit that is left blank', async () => {
   expect(await readServerRevision(app)).toMatchObject({ minC: null, maxC: 5 });
 });
 
+test('removes a limit with one tap', async () => {
+  const app = await openSchedules({});
+
+  await pressButton(/Walk-in fridge/);
+  await pressButton(/Lowest/);
+  await pressButton('Leave blank');
+  await pressButton('Save check');
+
+  expect(await readServerRevision(app)).toMatchObject({ minC: null, maxC: 5 });
+});
+
 test('typing replaces the previous limit', async () => {
   const app = await openSchedules({ maxC: 5 });
 

@@ -18,12 +18,24 @@ function startLog(coolingRule: CoolingRule) {
   return { kitchen, logId };
 }
 
-test('a reading that is seconds after the deadline counts as the next minute', () => {
-  const { kitchen, logId } = startLog('singleStage');
-  const reading = { id: '', valueC: 7, note: '', userId: '', at: TEST_NOW + 90 * MINUTE_MS + 5000 };
+test.each([
+  [40, 40],
+  [90, 91],
+])(
+  'a reading %d minutes and 5 seconds into a 90-minute log counts as %d minutes',
+  (minuteCount, expected) => {
+    const { kitchen, logId } = startLog('singleStage');
+    const reading = {
+      id: '',
+      valueC: 7,
+      note: '',
+      userId: '',
+      at: TEST_NOW + minuteCount * MINUTE_MS + 5000,
+    };
 
-  expect(countElapsedMinutes(kitchen.getRow('coolingLogs', logId), reading)).toBe(91);
-});
+    expect(countElapsedMinutes(kitchen.getRow('coolingLogs', logId), reading)).toBe(expected);
+  },
+);
 
 test('the countdown moves to the second stage once the first is met', () => {
   const { kitchen, logId } = startLog('twoStage');

@@ -193,7 +193,7 @@ export function ScheduleEditor({ schedule, initialType = 'temperature' }: Schedu
           isOpen={isConfirmingStop}
           onClose={() => setIsConfirmingStop(false)}
           title="Stop this check?"
-          message="It leaves the checklist from now on. Its records and earlier days stay as they are."
+          message="Its later times leave the checklist. Times that have passed and its records stay as they are."
           confirmLabel="Stop check"
           isDestructive
           onConfirm={() => saveAndLeave(buildArchiveIntent(schedule.id, true), 'Check stopped')}

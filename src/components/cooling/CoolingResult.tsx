@@ -1,0 +1,23 @@
+import { formatTemperature, getCoolingRecordId, type CoolingLog } from '@lidmark/domain';
+import { useRecord } from '../../hooks/useRecord';
+import { useSite } from '../../hooks/useSession';
+import { AlertBanner } from '../ui';
+
+/** The result of a finished log. A correction of its record replaces the log's own result. */
+export function CoolingResult({ log }: { log: CoolingLog }) {
+  const unit = useSite().temperatureUnit;
+  const correction = useRecord(getCoolingRecordId(log.id)).data?.corrections.at(-1);
+  const correctedValueC = correction?.value ?? null;
+  const isPass = (correction ?? log).result === 'pass';
+  return (
+    <AlertBanner
+      tone={isPass ? 'success' : 'danger'}
+      title={isPass ? 'Pass: cooled in time' : 'Fail: not cooled in time'}
+      message={
+        correctedValueC === null
+          ? undefined
+          : `The final reading was corrected to ${formatTemperature(correctedValueC, unit)}.`
+      }
+    />
+  );
+}
