@@ -107,7 +107,7 @@ export function SiteForm({ site }: { site?: Site }) {
         <AlertBanner
           tone="warning"
           title="Times will show in the new zone"
-          message="Labels that are already printed keep the old times, and checks fall due by the new clock."
+          message="Labels that are already printed keep the old times, and checks fall due by the new clock. Past checks may show as missed, though their records are kept."
         />
       )}
       {site && dirtyFields.currency && (
