@@ -181,6 +181,12 @@ describe('the allergen matrix', () => {
     expect((await readMatrixPages(items))[1]).toContain('Cross-contact');
   });
 
+  test('adds no page for the closing line when the items fill the last page', async () => {
+    const items = Array.from({ length: 8 }, () => createTestItem({ siteId: site.id }));
+
+    expect(await readMatrixPages(items)).toEqual([expect.stringContaining('Last page')]);
+  });
+
   test('lists items by name with their allergens', async () => {
     const text = await readMatrixText([
       createTestItem({ siteId: site.id, name: 'Rice', allergens: [] }),

@@ -125,11 +125,21 @@ export class PdfWriter {
   /** Pages are sent as they fill, so the total appears only here. It shows that none is missing. */
   finishDocument(): void {
     this.y += 12;
-    this.reserveHeight(PDF_TEXT_STYLES.body.lineHeight);
-    const title = this.options.title.toLowerCase();
-    const text = `End of the ${title}: ${formatCount(this.pageCount, 'page')}.`;
-    this.drawParagraph([{ text, color: 'secondary' }], 0);
+    if (this.remainingHeight >= PDF_TEXT_STYLES.body.lineHeight) {
+      const title = this.options.title.toLowerCase();
+      const text = `End of the ${title}: ${formatCount(this.pageCount, 'page')}.`;
+      this.drawParagraph([{ text, color: 'secondary' }], 0);
+    } else {
+      // A full page is marked under its number, so that no page holds only the closing line.
+      const top = this.footerTop + PDF_TEXT_STYLES.caption.lineHeight;
+      const right = PAGE_MARGIN + this.contentWidth;
+      this.drawLines([{ text: 'Last page', style: 'caption' }], right, top, 'right');
+    }
     this.document.end();
+  }
+
+  private get footerTop(): number {
+    return this.document.page.height - FOOTER_HEIGHT + 14;
   }
 
   private drawPageFrame(): void {
@@ -140,7 +150,7 @@ export class PdfWriter {
     this.drawLines([{ text: 'Lidmark', style: 'heading' }], PAGE_MARGIN + MARK_SIZE + 6, 31);
     this.drawLines([{ text: `${title} · ${subtitle}`, color: 'secondary' }], right, 35, 'right');
 
-    const footerTop = this.document.page.height - FOOTER_HEIGHT + 14;
+    const { footerTop } = this;
     const createdText = formatSiteTime(createdAt, site, 'd MMM yyyy, HH:mm');
     const text = `${organization.name} · ${site.name} · Licence ${organization.licenceNumber} · Made ${createdText}`;
     const footerLines = this.wrapLines(
