@@ -6,7 +6,8 @@ import {
   type Allergen,
   type CatalogItem,
 } from '@lidmark/domain';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { useToday } from '../../hooks/useNow';
@@ -27,21 +28,22 @@ import { MatrixFooter } from './MatrixFooter';
 import { AnswerRow, MatrixHeader, MatrixRow } from './MatrixGrid';
 
 const TITLE = 'Allergen matrix';
+const ADD_ITEMS_ACTION = { label: 'Add items', onPress: () => router.navigate('/catalog') };
 
 function ExportPdfButton() {
   const site = useSite();
   const today = useToday();
   const shareDownload = useShareDownload();
-  const fileName = buildExportFileName(['allergen-matrix', site.name, today], 'pdf');
-  return (
-    <IconButton
-      icon="share-outline"
-      accessibilityLabel="Export PDF"
-      onPress={() =>
-        shareDownload('exportAllergenMatrix', { query: { siteId: site.id } }, fileName)
-      }
-    />
-  );
+  const { syncNow } = useAppRuntime();
+
+  async function exportPdf() {
+    // The server draws the PDF, so it must first receive this phone's pending allergen edits.
+    await syncNow();
+    const fileName = buildExportFileName(['allergen-matrix', site.name, today], 'pdf');
+    await shareDownload('exportAllergenMatrix', { query: { siteId: site.id } }, fileName);
+  }
+
+  return <IconButton icon="share-outline" accessibilityLabel="Export PDF" onPress={exportPdf} />;
 }
 
 /** Formats as `eggs, milk or soya`. */
@@ -67,13 +69,12 @@ function buildSections(
 
 export function AllergenMatrixScreen() {
   const { syncNow } = useAppRuntime();
-  const canExport = hasPermission(useUser(), 'exportReports');
+  const user = useUser();
   const isWide = useIsWideLayout();
   const search = useCatalogSearch();
   const [avoided, setAvoided] = useState<Allergen[]>([]);
   const [isChoosing, setIsChoosing] = useState(false);
-  // Deferred like `search.results`, so that both change in one render.
-  const isSearching = useDeferredValue(search.query).trim() !== '';
+  const isSearching = search.query.trim() !== '';
   const isGridShown = isWide || !isSearching;
 
   const sections = useMemo(
@@ -81,6 +82,8 @@ export function AllergenMatrixScreen() {
     [search.results, avoided, isSearching],
   );
   const itemCount = sections.reduce((count, { items }) => count + items.length, 0);
+
+  const categoryText = search.category === null ? '' : ` in ${search.category}`;
 
   const renderItem = useCallback(
     (item: CatalogItem) =>
@@ -99,6 +102,7 @@ export function AllergenMatrixScreen() {
           illustration="catalog"
           title="No catalog items yet"
           message="Each item in the catalog appears here with its allergens."
+          action={hasPermission(user, 'editCatalog') ? ADD_ITEMS_ACTION : undefined}
         />
       </ScreenLayout>
     );
@@ -106,7 +110,7 @@ export function AllergenMatrixScreen() {
   return (
     <ScreenLayout
       title={TITLE}
-      headerAction={canExport && <ExportPdfButton />}
+      headerAction={hasPermission(user, 'exportReports') && <ExportPdfButton />}
       isScrollable={false}
       isWide={isWide}
       footer={
@@ -132,7 +136,7 @@ export function AllergenMatrixScreen() {
           ) : (
             <EmptyView
               illustration="search"
-              title={`Every item lists ${formatAlternatives(avoided)}`}
+              title={`Every item${categoryText} lists ${formatAlternatives(avoided)}`}
             />
           )
         }

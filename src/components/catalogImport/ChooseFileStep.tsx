@@ -1,5 +1,6 @@
 import { buildExportFileName, formatCount } from '@lidmark/domain';
 import { StyleSheet, View } from 'react-native';
+import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useCatalogIndex } from '../../hooks/useCatalogSearch';
 import type { ImportProblem } from '../../hooks/useCatalogImport';
 import { useToday } from '../../hooks/useNow';
@@ -36,14 +37,17 @@ interface ChooseFileStepProps {
 }
 
 export function ChooseFileStep({ problem, onChooseFile }: ChooseFileStepProps) {
+  const { syncNow } = useAppRuntime();
   const site = useSite();
   const today = useToday();
   const shareDownload = useShareDownload();
   const itemCount = useCatalogIndex().active.length;
 
-  function exportCatalog() {
+  async function exportCatalog() {
+    // A file without this phone's pending edits would undo them when it is imported again.
+    await syncNow();
     const fileName = buildExportFileName(['catalog', site.name, today], 'csv');
-    return shareDownload('exportCatalog', { query: { siteId: site.id } }, fileName);
+    await shareDownload('exportCatalog', { query: { siteId: site.id } }, fileName);
   }
 
   return (

@@ -93,6 +93,16 @@ test('shares the catalog as CSV', async () => {
   expect(new TextDecoder().decode(file?.bytes)).toContain('Chicken stock,Sauces,3 days,Celery');
 });
 
+test('synchronizes before an export, so that the file has the pending edits', async () => {
+  const { app } = await renderImport();
+  const earlierCallCount = app.services.network.calledRoutes.length;
+
+  await pressButton('Export 1 item');
+
+  const calledRoutes = app.services.network.calledRoutes.slice(earlierCallCount);
+  expect(calledRoutes).toEqual(['pullChanges', 'exportCatalog']);
+});
+
 test('is closed to staff without the editCatalog permission', async () => {
   await renderAppAs('staff', { initialUrl: '/catalog/import' });
   expect(screen.getByText('You don’t have access to this')).toBeOnTheScreen();
