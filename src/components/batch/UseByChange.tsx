@@ -59,5 +59,5 @@ export function UseByChange({ batch, item, action }: BatchWithItem & { action: S
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
 });
