@@ -35,9 +35,10 @@ export function useFieldScroll<Scroller extends Pick<ScrollView, 'scrollTo'> = S
         const [topmost] = pendingFieldsRef.current.splice(0).sort((a, b) => a.top - b.top);
         const { offset, height } = viewportRef.current;
         if (!topmost || (topmost.top >= offset && topmost.bottom <= offset + height)) return;
-        const y = Math.min(
-          topmost.top - spacing.sm,
-          Math.max(offset, topmost.bottom + spacing.lg - height),
+        // A field taller than the viewport shows its bottom edge, where its error message is.
+        const y = Math.max(
+          Math.min(offset, topmost.top - spacing.sm),
+          topmost.bottom + spacing.lg - height,
         );
         scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
       }
