@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/e2e';
+import { createLargeStock, writePreviewRows } from '../support/stock/previewStock';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
@@ -52,4 +53,17 @@ test('the site overview opens another site', async ({ page, openApp }) => {
   await getButton(page, /Market Lane.*Act now/).click();
 
   await expect(getButton(page, 'Market Lane, switch site')).toBeVisible();
+});
+
+test('Stock mounts only the rows near the viewport with 5,000 batches', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ role: 'staff', path: '/stock', isEmpty: true });
+
+  await writePreviewRows(page, createLargeStock(500, 10));
+
+  const rows = page.getByRole('button', { name: /Item \d+/ });
+  await expect(rows.first()).toContainText('10 batches', { timeout: 60_000 });
+  expect(await rows.count()).toBeLessThan(50);
 });

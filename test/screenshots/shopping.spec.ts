@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
 import { captureScreen, expect, test } from '../support/e2e';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/e2e/formActions';
 
 test('shopping lists @main', async ({ page, openApp }) => {
   await openApp({ role: 'staff', path: '/shopping' });
@@ -56,6 +52,7 @@ test('purchase history @main', async ({ page, openApp }) => {
   await expect(page.getByText(/^Weekly order/).first()).toBeVisible();
   await captureScreen(page, 'shopping-history');
   await page.getByRole('searchbox').fill('butter');
+  await expect(page.getByText('Butter', { exact: true }).first()).toBeVisible();
   await captureScreen(page, 'shopping-history-search');
 });
 

@@ -2,6 +2,7 @@ import { filterStock, searchStock } from '@lidmark/domain';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ItemPane } from '../../../src/components/stock/ItemPane';
+import { renderStockFooter } from '../../../src/components/stock/renderStockFooter';
 import { listFilterOptions } from '../../../src/components/stock/stockFilterText';
 import { StockList } from '../../../src/components/stock/StockList';
 import { UNFILTERED_VIEW, useStockView } from '../../../src/components/stock/useStockView';
@@ -65,17 +66,7 @@ export default function StockScreen() {
           />
         </>
       }
-      footer={
-        view.filter === 'expired' &&
-        summary.expiredBatchCount > 0 && (
-          <Button
-            label="Discard expired batches"
-            icon="trash-outline"
-            variant="danger"
-            onPress={() => router.navigate('/stock/expired')}
-          />
-        )
-      }
+      footer={renderStockFooter(view.filter, summary)}
     >
       <SearchField
         placeholder="Search stock"

@@ -26,7 +26,9 @@ export default function ExpiredStockScreen() {
   const sections = useMemo(() => [{ key: 'expired', items: batches }], [batches]);
   // A batch that expires while the screen is open joins the list unselected.
   const [selectedIds, setSelectedIds] = useState(() => new Set(batches.map(getBatchId)));
-  const [batchesToConfirm, setBatchesToConfirm] = useState<Batch[] | null>(null);
+  const [idsToConfirm, setIdsToConfirm] = useState<ReadonlySet<string> | null>(null);
+  // A batch that a colleague closes meanwhile drops out of the open confirmation.
+  const batchesToConfirm = batches.filter(({ id }) => idsToConfirm?.has(id));
   const selectedBatches = batches.filter(({ id }) => selectedIds.has(id));
   const isAllSelected = selectedBatches.length === batches.length;
 
@@ -74,7 +76,7 @@ export default function ExpiredStockScreen() {
             icon="trash-outline"
             variant="danger"
             isDisabled={selectedBatches.length === 0}
-            onPress={() => setBatchesToConfirm(selectedBatches)}
+            onPress={() => setIdsToConfirm(selectedIds)}
           />
         )
       }
@@ -92,8 +94,8 @@ export default function ExpiredStockScreen() {
           />
         }
       />
-      {batchesToConfirm && (
-        <DiscardExpiredSheet batches={batchesToConfirm} onClose={() => setBatchesToConfirm(null)} />
+      {batchesToConfirm.length > 0 && (
+        <DiscardExpiredSheet batches={batchesToConfirm} onClose={() => setIdsToConfirm(null)} />
       )}
     </ScreenLayout>
   );

@@ -8,6 +8,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToday } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import {
+  AppText,
   Button,
   DiscardChangesSheet,
   navigateBack,
@@ -94,7 +95,13 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
   return (
     <ScreenLayout
       title="Receive stock"
-      subtitle={shopping?.progressText}
+      subtitle={
+        shopping && (
+          <AppText color="textSecondary" numberOfLines={1}>
+            {shopping.progressText}
+          </AppText>
+        )
+      }
       headerAction={
         shopping && <Button label="Skip" variant="text" isCompact onPress={handleSkip} />
       }

@@ -38,6 +38,7 @@ export function OpenLineRow({ line, onTick, onEdit }: OpenLineRowProps) {
   const { currency } = useSite();
   const getPersonName = usePersonNames();
   const details = [
+    formatLineQuantity(line),
     line.price !== null && formatPrice(line.price, currency),
     line.checked && line.checkedBy !== null && getPersonName(line.checkedBy),
   ];
@@ -45,7 +46,6 @@ export function OpenLineRow({ line, onTick, onEdit }: OpenLineRowProps) {
     <CheckboxRow
       title={line.name}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={formatLineQuantity(line)}
       isChecked={line.checked}
       onChange={onTick}
       action={

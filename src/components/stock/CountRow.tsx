@@ -28,14 +28,13 @@ export const CountRow = memo(function CountRow({ batch, onEdit, onCount }: Count
     <ListItem
       leading={<DayDot date={getSiteDate(batch.expiresAt, site)} today={getSiteDate(now, site)} />}
       title={batch.itemNameSnapshot}
-      subtitle={`${formatLabelCode(batch.labelCode)}${isCounted ? ' · counted' : ''}`}
-      trailing={
-        isCounted ? (
-          <StatusBadge label={quantityText} tone="success" icon="checkmark" />
-        ) : (
+      subtitle={
+        <>
           <AppText variant="subheading">{quantityText}</AppText>
-        )
+          {` · ${formatLabelCode(batch.labelCode)}`}
+        </>
       }
+      trailing={isCounted && <StatusBadge label="Counted" tone="success" />}
       action={
         !isCounted && (
           <IconButton

@@ -1,9 +1,12 @@
-import { formatQuantity, getSiteDate, type ItemStock } from '@lidmark/domain';
+import { getSiteDate, type ItemStock } from '@lidmark/domain';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useToday } from '../../hooks/useNow';
 import { useSite } from '../../hooks/useSession';
+import { spacing } from '../../theme';
 import { AppText, DayDot, ListItem, StatusBadge } from '../ui';
+import { RowQuantity } from './RowQuantity';
 import { describeStockExpiry, formatBatchCount } from './stockText';
 
 interface StockRowProps {
@@ -12,7 +15,7 @@ interface StockRowProps {
   onOpen: (itemId: string) => void;
 }
 
-/** The minute tick and the filters make new `ItemStock` objects, so they are compared by their fields. */
+/** The minute tick and the filters make new `ItemStock` objects, so their fields are compared. */
 function arePropsEqual(previous: StockRowProps, next: StockRowProps): boolean {
   return (
     previous.isSelected === next.isSelected &&
@@ -52,16 +55,18 @@ export const StockRow = memo(function StockRow({ stock, isSelected, onOpen }: St
         </>
       }
       trailing={
-        <>
+        <View style={styles.status}>
+          {activeCount > 0 && <RowQuantity quantity={stock.quantity} unit={item.unit} />}
           {expiredCount > 0 && activeCount === 0 && <StatusBadge label="Expired" tone="danger" />}
           {stock.isLow && <StatusBadge label="Low" tone="warning" />}
-          {activeCount > 0 && (
-            <AppText variant="subheading">{formatQuantity(stock.quantity, item.unit)}</AppText>
-          )}
-        </>
+        </View>
       }
       isSelected={isSelected}
       onPress={() => onOpen(item.id)}
     />
   );
 }, arePropsEqual);
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+});

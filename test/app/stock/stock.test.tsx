@@ -1,6 +1,7 @@
 import { DAY_MS, formatLabelCode, HOUR_MS, type RowChanges } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressByRole, renderAppAs } from '../../support/app';
+import { DEMO_TIME } from '../../support/demoTime';
 import {
   createBackendWith,
   createSiteBatch,
@@ -65,6 +66,15 @@ describe('list', () => {
     expect(codes).toEqual(expectedBatches.map(({ labelCode }) => formatLabelCode(labelCode)));
   });
 
+  test('leads from the low filter to the shopping lists', async () => {
+    const backend = createBackendWith({ items: [{ ...soup, lowStockThreshold: 2 }] });
+    const app = await renderAppAs('staff', { backend, initialUrl: '/stock?filter=low' });
+
+    await pressButton('Go to shopping lists');
+
+    expect(app.getPathname()).toBe('/shopping');
+  });
+
   test('flags a batch whose unit does not convert', async () => {
     await renderStock(`/stock/${soup.id}`, [createSiteBatch(soup, DAY_MS, { unit: 'portion' })]);
 
@@ -98,6 +108,19 @@ describe('expired batches', () => {
       { remaining: 0 },
       { remaining: 4 },
     ]);
+  });
+
+  test('drops a batch from the confirmation once a colleague has discarded it', async () => {
+    const closedBatch = createSiteBatch(soup, -HOUR_MS);
+    const app = await renderStock('/stock/expired', [closedBatch, createSiteBatch(peas, -HOUR_MS)]);
+    await pressButton('Discard 2 batches');
+
+    app.server.database.writeRows({
+      batches: [{ ...closedBatch, status: 'discarded', remaining: 0, closedAt: DEMO_TIME }],
+    });
+    await app.syncNow();
+
+    expect(screen.getByText('Discard 1 batch?')).toBeOnTheScreen();
   });
 
   test('records food that was already used up as such', async () => {
