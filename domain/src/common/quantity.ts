@@ -74,8 +74,13 @@ export function divideQuantity(quantity: number, partCount: number): number {
   return Math.ceil(toThousandths(quantity) / partCount) / 1000;
 }
 
+/** Returns the name of `unit` as it follows `quantity`: `L`, `portion` or `portions`. */
+export function formatUnit(quantity: number, unit: Unit): string {
+  const pluralSuffix = unit === 'portion' && quantity !== 1 ? 's' : '';
+  return `${UNIT_NAMES[unit]}${pluralSuffix}`;
+}
+
 /** Formats as `1.5 L`, `1 portion` or `12 portions`. */
 export function formatQuantity(quantity: number, unit: Unit): string {
-  const pluralSuffix = unit === 'portion' && quantity !== 1 ? 's' : '';
-  return `${roundQuantity(quantity)} ${UNIT_NAMES[unit]}${pluralSuffix}`;
+  return `${roundQuantity(quantity)} ${formatUnit(quantity, unit)}`;
 }

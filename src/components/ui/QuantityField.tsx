@@ -1,4 +1,4 @@
-import { LIMITS, parseDecimal, roundQuantity, UNIT_NAMES, type Unit } from '@lidmark/domain';
+import { formatUnit, LIMITS, parseDecimal, roundQuantity, type Unit } from '@lidmark/domain';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
@@ -70,7 +70,7 @@ export function QuantityField({
           style={[styles.input, { width: inputWidth }]}
         />
         <AppText variant="subheading" style={styles.unit}>
-          {UNIT_NAMES[unit]}
+          {formatUnit(quantity, unit)}
         </AppText>
       </View>
     </StepperFrame>

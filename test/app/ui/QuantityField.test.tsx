@@ -32,6 +32,11 @@ test('disables the minus button when a step would reach 0', () => {
   expect(screen.getByRole('button', { name: 'Decrease quantity' })).toBeDisabled();
 });
 
+test('names portions in the plural after a quantity other than 1', () => {
+  render(<QuantityField label="Quantity" unit="portion" value="12" onChangeText={jest.fn()} />);
+  expect(screen.getByText('portions')).toBeOnTheScreen();
+});
+
 test('decimalText reports an ambiguous thousands separator', () => {
   expect(decimalText.safeParse('1,250').error?.issues[0]?.message).toBe(
     describeInvalidDecimal('1,250'),
