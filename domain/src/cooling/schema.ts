@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../common';
 import { CHECK_RESULTS } from '../records/schema';
 import { COOLING_RULES } from '../sites/schema';
 
-export const coolingReadingSchema = z.object({
+const coolingReadingSchema = z.object({
   /** The id of the mutation that made the reading. */
   id: idSchema,
   valueC: z.number(),

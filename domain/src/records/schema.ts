@@ -31,7 +31,7 @@ export const scheduleFieldsSchema = z.object({
 });
 export type ScheduleFields = z.infer<typeof scheduleFieldsSchema>;
 
-export const scheduleRevisionSchema = scheduleFieldsSchema.extend({
+const scheduleRevisionSchema = scheduleFieldsSchema.extend({
   /** The id of the mutation that made the revision. */
   id: idSchema,
   effectiveFrom: timestampSchema,

@@ -11,6 +11,7 @@ import {
 import { useState } from 'react';
 import { useServices } from '../../hooks/useAppRuntime';
 import { useDispatch } from '../../hooks/useDispatch';
+import { useRow } from '../../hooks/useRows';
 import { useSite } from '../../hooks/useSession';
 import { showToast } from '../../utils/showToast';
 import {
@@ -39,6 +40,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
   const dispatch = useDispatch();
   const site = useSite();
   const unit = site.temperatureUnit;
+  const isFinishedElsewhere = Boolean(useRow('coolingLogs', log.id)?.result);
   const [text, setText] = useState('');
   const [note, setNote] = useState('');
   const [isKeypadOpen, setIsKeypadOpen] = useState(true);
@@ -82,7 +84,9 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
     const payload = { logId: log.id, valueC, note: parsedNote.data, isFinal };
     if (!(await dispatch({ type: 'cooling.addReading', payload }))) return;
     services.haptics.playFeedback(result === 'fail' ? 'warning' : 'success');
-    const outcome = SAVED_MESSAGES[result ?? 'open'];
+    const outcome = isFinishedElsewhere
+      ? 'the log had already ended'
+      : SAVED_MESSAGES[result ?? 'open'];
     showToast({ message: `${log.name}: ${formatTemperature(valueC, unit)}, ${outcome}` });
     onClose();
   }

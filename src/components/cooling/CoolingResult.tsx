@@ -16,7 +16,7 @@ export function CoolingResult({ log }: { log: CoolingLog }) {
       message={
         correctedValueC === null
           ? undefined
-          : `The final reading was corrected to ${formatTemperature(correctedValueC, unit)}.`
+          : `Corrected to ${formatTemperature(correctedValueC, unit)}`
       }
     />
   );

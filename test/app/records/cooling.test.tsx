@@ -98,6 +98,20 @@ test('correcting the final reading to a warm one fails the log', async () => {
   expect(screen.getByText('Fail: not cooled in time')).toBeOnTheScreen();
 });
 
+test('says so when another phone ended the log while the keypad was open', async () => {
+  const app = await startCooling();
+  await app.syncNow();
+  await pressButton('Add a reading');
+  await typeTemperature('35');
+  const logs = [...app.server.database.rows.coolingLogs.values()];
+  app.server.database.writeRows({ coolingLogs: logs.map((log) => ({ ...log, result: 'pass' })) });
+  await app.syncNow();
+
+  await pressButton('Save reading');
+
+  expect(screen.getByText('Cooked rice: 35.0 °C, the log had already ended')).toBeOnTheScreen();
+});
+
 test('an overdue log shows a banner and vibrates on another screen', async () => {
   const app = await startCooling();
   await openUrl('/records');
