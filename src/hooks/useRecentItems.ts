@@ -12,8 +12,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppRuntime } from './useAppRuntime';
 import { useRows } from './useRows';
 
-const RECENT_ITEM_COUNT = 4;
-
 /**
  * The most recently printed of `items`. Their order changes only when the screen gains focus or
  * on `refreshOrder`: a row that moved under a finger would print the wrong label.
@@ -29,7 +27,7 @@ export function useRecentItems(items: readonly CatalogItem[]) {
   useFocusEffect(refreshOrder);
 
   const recentItems = useMemo(
-    () => listRecentItems(items, lastBatches, earlierBatches).slice(0, RECENT_ITEM_COUNT),
+    () => listRecentItems(items, lastBatches, earlierBatches),
     [items, lastBatches, earlierBatches],
   );
   return { recentItems, refreshOrder };

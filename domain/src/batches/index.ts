@@ -7,6 +7,7 @@ export * from './foldEvents';
 export * from './schema';
 export * from './status';
 export * from './successorMutations';
+export * from './itemGroups';
 export * from './labelContent';
 export * from './routes';
 export * from './actions';

@@ -1,5 +1,6 @@
+import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
-import { canConvertUnit, type Unit } from '../common';
+import { canConvertUnit, memoizeByIdentity, selectFirst, type Unit } from '../common';
 import type { CatalogItem, ItemFields } from './schema';
 
 export interface PrintAmount {
@@ -8,6 +9,8 @@ export interface PrintAmount {
   unit: Unit;
   copies: number;
 }
+
+const RECENT_ITEM_COUNT = 4;
 
 const DEFAULT_QUANTITIES: Record<Unit, number> = {
   g: 500,
@@ -18,29 +21,30 @@ const DEFAULT_QUANTITIES: Record<Unit, number> = {
   each: 1,
 };
 
-const lastBatchesByTable = new WeakMap<ReadonlyMap<string, Batch>, ReadonlyMap<string, Batch>>();
-
 /** A successor holds only what was left of its parent, and a misprint was never made. */
 function isFreshPrep(batch: Batch): boolean {
   return batch.source === 'prep' && batch.parentId === null && batch.discardReason !== 'misprint';
 }
 
-function findLastBatches(batches: Iterable<Batch>): Map<string, Batch> {
-  const lastBatches = new Map<string, Batch>();
-  for (const batch of batches) {
-    if (!isFreshPrep(batch)) continue;
-    const lastBatch = lastBatches.get(batch.itemId);
-    if (!lastBatch || batch.createdAt >= lastBatch.createdAt) lastBatches.set(batch.itemId, batch);
+const findLastBatch = memoizeByIdentity(({ openBatches, closedBatches }: BatchGroup) => {
+  let lastBatch: Batch | null = null;
+  for (const batch of closedBatches.concat(openBatches).filter(isFreshPrep)) {
+    if (!lastBatch || batch.createdAt >= lastBatch.createdAt) lastBatch = batch;
   }
-  return lastBatches;
-}
+  return lastBatch;
+});
 
 /** The newest prepared batch of each item, by item id. Memoized on the identity of `batches`. */
-export function getLastBatches(batches: ReadonlyMap<string, Batch>): ReadonlyMap<string, Batch> {
-  const lastBatches = lastBatchesByTable.get(batches) ?? findLastBatches(batches.values());
-  lastBatchesByTable.set(batches, lastBatches);
-  return lastBatches;
-}
+export const getLastBatches = memoizeByIdentity(
+  (batches: ReadonlyMap<string, Batch>): ReadonlyMap<string, Batch> => {
+    const lastBatches = new Map<string, Batch>();
+    groupBatchesByItem(batches).forEach((group, itemId) => {
+      const lastBatch = findLastBatch(group);
+      if (lastBatch) lastBatches.set(itemId, lastBatch);
+    });
+    return lastBatches;
+  },
+);
 
 /** The amount of `lastBatch`, or a default when there is none or its unit no longer converts. */
 export function getUsualAmount(
@@ -54,19 +58,22 @@ export function getUsualAmount(
 }
 
 /**
- * Lists those of `items` that can be printed again with their last amount. The order is newest
- * first by `earlierBatches`, a snapshot of `lastBatches`, so that a print moves no row.
+ * Lists the newest few of `items` that can be printed again with their last amount. They are
+ * ordered by `earlierBatches`, a snapshot of `lastBatches`, so that a print moves no row.
  */
 export function listRecentItems(
   items: readonly CatalogItem[],
   lastBatches: ReadonlyMap<string, Batch>,
   earlierBatches: ReadonlyMap<string, Batch>,
 ): CatalogItem[] {
-  const entries: { item: CatalogItem; printedAt: number }[] = [];
-  for (const item of items) {
+  const getPrintTime = (item: CatalogItem) => earlierBatches.get(item.id)?.createdAt ?? 0;
+  const printableItems = items.filter((item) => {
     const lastBatch = lastBatches.get(item.id);
-    if (!lastBatch || !canConvertUnit(lastBatch.unit, item.unit)) continue;
-    entries.push({ item, printedAt: earlierBatches.get(item.id)?.createdAt ?? 0 });
-  }
-  return entries.sort((left, right) => right.printedAt - left.printedAt).map(({ item }) => item);
+    return lastBatch !== undefined && canConvertUnit(lastBatch.unit, item.unit);
+  });
+  return selectFirst(
+    printableItems,
+    RECENT_ITEM_COUNT,
+    (left, right) => getPrintTime(right) - getPrintTime(left),
+  );
 }

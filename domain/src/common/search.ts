@@ -2,7 +2,8 @@ import anyAscii from 'any-ascii';
 
 /** Lower-case ASCII form of `text`, for matching and for sorting without `localeCompare`. */
 export function toSearchKey(text: string): string {
-  return anyAscii(text).toLowerCase();
+  // anyAscii rebuilds the text one character at a time, which printable ASCII does not need.
+  return (/^[ -~]*$/.test(text) ? text : anyAscii(text)).toLowerCase();
 }
 
 export function splitSearchTerms(query: string): string[] {

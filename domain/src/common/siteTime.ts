@@ -18,13 +18,16 @@ export interface SiteZone {
   utcOffsets: z.infer<typeof utcOffsetsSchema>;
 }
 
-export function getUtcOffsetMs(instant: number, zone: SiteZone): number {
-  let offsetMinutes = zone.utcOffsets[0]?.offsetMinutes ?? 0;
-  for (const offset of zone.utcOffsets) {
-    if (offset.from > instant) break;
-    offsetMinutes = offset.offsetMinutes;
+/** A binary search, since a checklist makes thousands of conversions without a JIT. */
+export function getUtcOffsetMs(instant: number, { utcOffsets }: SiteZone): number {
+  let low = 0;
+  let high = utcOffsets.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if ((utcOffsets[middle]?.from ?? Infinity) <= instant) low = middle;
+    else high = middle - 1;
   }
-  return offsetMinutes * MINUTE_MS;
+  return (utcOffsets[low]?.offsetMinutes ?? 0) * MINUTE_MS;
 }
 
 function toWallClock(instant: number, zone: SiteZone): Date {

@@ -1,6 +1,7 @@
+import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch, BatchEvent, FinalState } from '../batches/schema';
 import { getFinalState, isBatchOpen } from '../batches/status';
-import { deriveId } from '../common';
+import { deriveId, memoizeByIdentity } from '../common';
 import type { MutationIntent } from '../mutations/definitions';
 
 type BatchMap = ReadonlyMap<string, Batch>;
@@ -68,10 +69,19 @@ function findLabelNotice(batch: Batch, userId: string): Notice | null {
   return notice;
 }
 
-/** Lists the notices of `userId`, newest first, in one pass over the synced batches. */
+/** The few batches of an item that can have a notice for any user. */
+const listNoticeCandidates = memoizeByIdentity(({ openBatches, closedBatches }: BatchGroup) => [
+  ...openBatches.filter((batch) => batch.events.some((event) => findLabelFault(batch, event))),
+  ...closedBatches.filter(
+    ({ replacedById, events }) =>
+      replacedById !== null || events.some((event) => event.isSuperseded),
+  ),
+]);
+
+/** Lists the notices of `userId` among the synced batches, newest first. */
 export function listNotices(batches: BatchMap, userId: string): Notice[] {
   const notices: Notice[] = [];
-  for (const batch of batches.values()) {
+  for (const batch of [...groupBatchesByItem(batches).values()].flatMap(listNoticeCandidates)) {
     // Only a final state can supersede an event, and only food in stock needs a right label.
     if (isBatchOpen(batch)) {
       const notice = findLabelNotice(batch, userId);

@@ -48,12 +48,16 @@ function getPendingStatus(occurrence: CheckOccurrence, now: number): CheckStatus
   return now >= occurrence.overdueAt ? 'overdue' : 'due';
 }
 
-function compareChecks(left: Check, right: Check): number {
-  return (
-    left.scheduledAt - right.scheduledAt ||
-    compareKeys(toSearchKey(left.target), toSearchKey(right.target)) ||
-    compareKeys(left.key, right.key)
-  );
+function sortChecks(checks: Check[]): Check[] {
+  return checks
+    .map((check) => ({ check, targetKey: toSearchKey(check.target) }))
+    .sort(
+      (left, right) =>
+        left.check.scheduledAt - right.check.scheduledAt ||
+        compareKeys(left.targetKey, right.targetKey) ||
+        compareKeys(left.check.key, right.check.key),
+    )
+    .map(({ check }) => check);
 }
 
 /** Lists checks by time, then target. A closed day has only the checks that were done anyway. */
@@ -78,7 +82,7 @@ export function listChecks(query: ChecklistQuery): Check[] {
       });
     }
   }
-  return checks.sort(compareChecks);
+  return sortChecks(checks);
 }
 
 export function isCheckOpen({ status }: Check): boolean {

@@ -4,6 +4,7 @@ import type { CatalogItem } from '../catalog/schema';
 import {
   DAY_MS,
   matchesSearchTerms,
+  memoizeByIdentity,
   splitSearchTerms,
   STORAGE_TYPES,
   toSearchKey,
@@ -15,23 +16,17 @@ export const STOCK_FILTERS = ['all', ...STOCK_STATUS_FILTERS, ...STORAGE_TYPES] 
 export type StockFilter = (typeof STOCK_FILTERS)[number];
 
 // Transliteration dominates the cost of a search, and an edit replaces only one row object.
-const searchKeysByItem = new WeakMap<CatalogItem, string>();
-
-function getSearchKey(item: CatalogItem): string {
-  const searchKey = searchKeysByItem.get(item) ?? toSearchKey(item.name);
-  searchKeysByItem.set(item, searchKey);
-  return searchKey;
-}
+const getSearchKey = memoizeByIdentity((item: CatalogItem) => toSearchKey(item.name));
 
 /** Keeps the items with a matching batch, and totals only those batches. */
 function narrowStocks(
-  { batchesByItemId, now }: StockSummary,
+  { groupsByItemId, now }: StockSummary,
   stocks: readonly ItemStock[],
   isMatch: (batch: Batch) => boolean,
 ): ItemStock[] {
   const narrowedStocks: ItemStock[] = [];
   for (const stock of stocks) {
-    const batches = batchesByItemId.get(stock.item.id) ?? [];
+    const batches = groupsByItemId.get(stock.item.id)?.openBatches ?? [];
     const matches = batches.filter(isMatch);
     if (matches.length === 0) continue;
     narrowedStocks.push(

@@ -1,3 +1,4 @@
+import type { BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
 import { listMissingAllergens } from '../batches/status';
 import type { CatalogItem } from '../catalog/schema';
@@ -37,18 +38,6 @@ export function getActiveThreshold(item: CatalogItem): number | null {
   return isInCatalog(item) ? item.lowStockThreshold : null;
 }
 
-export function groupOpenBatches(batches: StockRows['batches']): Map<string, Batch[]> {
-  const batchesByItemId = new Map<string, Batch[]>();
-  // Without a JIT, forEach is faster than for...of, which allocates a result for each step.
-  batches.forEach((batch) => {
-    if (batch.closedAt !== null) return;
-    const itemBatches = batchesByItemId.get(batch.itemId);
-    if (itemBatches) itemBatches.push(batch);
-    else batchesByItemId.set(batch.itemId, [batch]);
-  });
-  return batchesByItemId;
-}
-
 /** `openBatches` must all belong to `item`. */
 export function calculateItemStock(
   item: CatalogItem,
@@ -65,7 +54,7 @@ export function calculateItemStock(
   let nextExpiresAt = Infinity;
   let firstExpiresAt = Infinity;
 
-  // This loop runs for every open batch after every mutation, without a JIT on the phone. For the
+  // This loop runs for every open batch at start, without a JIT on the phone. For the
   // usual batch, which has its item's unit and allergens, it avoids iterators and function calls.
   for (let index = 0; index < openBatches.length; index += 1) {
     const batch = openBatches[index] as Batch;
@@ -109,22 +98,21 @@ const lastResultsByItem = new WeakMap<
   { openBatches: readonly Batch[]; now: number; stock: ItemStock }
 >();
 
-function areBatchesIdentical(left: readonly Batch[], right: readonly Batch[]): boolean {
-  if (left.length !== right.length) return false;
-  for (let index = 0; index < left.length; index += 1) {
-    if (left[index] !== right[index]) return false;
-  }
-  return true;
-}
+const NO_BATCHES: readonly Batch[] = [];
 
-/** `calculateItemStock`, memoized per item: a mutation replaces only the rows that it changes. */
+/**
+ * `calculateItemStock`, memoized per item: a mutation replaces only the rows that it changes, and
+ * time changes the result only when it passes the item's next expiry.
+ */
 export function getItemStock(
   item: CatalogItem,
-  openBatches: readonly Batch[],
+  group: BatchGroup | undefined,
   now: number,
 ): ItemStock {
+  const openBatches = group?.openBatches ?? NO_BATCHES;
   const last = lastResultsByItem.get(item);
-  if (last?.now === now && areBatchesIdentical(last.openBatches, openBatches)) return last.stock;
+  const isCurrent = last !== undefined && now >= last.now && now <= last.stock.nextExpiresAt;
+  if (isCurrent && last.openBatches === openBatches) return last.stock;
   const stock = calculateItemStock(item, openBatches, now);
   lastResultsByItem.set(item, { openBatches, now, stock });
   return stock;

@@ -1,12 +1,7 @@
+import { groupBatchesByItem } from '../batches/itemGroups';
 import type { CatalogItem } from '../catalog/schema';
 import { compareKeys, toBaseAmount, toSearchKey } from '../common';
-import {
-  calculateItemStock,
-  getActiveThreshold,
-  groupOpenBatches,
-  type ItemStock,
-  type StockRows,
-} from './itemStock';
+import { getActiveThreshold, getItemStock, type ItemStock, type StockRows } from './itemStock';
 
 export interface LowStockItem {
   item: CatalogItem;
@@ -25,10 +20,10 @@ export function calculateShortfall({ item, quantity }: ItemStock): number {
 
 /** Lists the items below their threshold in name order. Custom and archived items are never low. */
 export function listLowStockItems({ items, batches }: StockRows, now: number): LowStockItem[] {
-  const batchesByItemId = groupOpenBatches(batches);
+  const groupsByItemId = groupBatchesByItem(batches);
   return [...items.values()]
     .filter((item) => getActiveThreshold(item) !== null)
-    .map((item) => calculateItemStock(item, batchesByItemId.get(item.id) ?? [], now))
+    .map((item) => getItemStock(item, groupsByItemId.get(item.id), now))
     .filter((stock) => stock.isLow)
     .map((stock) => ({ stock, nameKey: toSearchKey(stock.item.name) }))
     .sort((left, right) => compareKeys(left.nameKey, right.nameKey))

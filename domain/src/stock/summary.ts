@@ -1,7 +1,15 @@
+import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
 import { getBatchStatus } from '../batches/status';
-import { compareKeys, DAY_MS, getEndOfDay, getSiteDate, type SiteZone } from '../common';
-import { getItemStock, groupOpenBatches, type ItemStock, type StockRows } from './itemStock';
+import {
+  compareKeys,
+  DAY_MS,
+  getEndOfDay,
+  getSiteDate,
+  selectFirst,
+  type SiteZone,
+} from '../common';
+import { getItemStock, type ItemStock, type StockRows } from './itemStock';
 
 export const STOCK_STATUS_FILTERS = ['expiringToday', 'within24h', 'expired', 'low'] as const;
 export type StockStatusFilter = (typeof STOCK_STATUS_FILTERS)[number];
@@ -12,7 +20,7 @@ export interface StockSummary {
   endOfToday: number;
   /** Every item that has an open batch or is low: earliest expiry first, then by name. */
   stocks: readonly ItemStock[];
-  batchesByItemId: ReadonlyMap<string, readonly Batch[]>;
+  groupsByItemId: ReadonlyMap<string, BatchGroup>;
   /** The number of items that each filter lists. */
   itemCounts: Record<StockStatusFilter, number>;
   expiredBatchCount: number;
@@ -26,24 +34,17 @@ export function compareByFirstExpiry(left: ItemStock, right: ItemStock): number 
   return left.firstExpiresAt < right.firstExpiresAt ? -1 : 1;
 }
 
-/** Derives everything that Home and Stock show, in time linear in the number of batches. */
-export function summarizeStock(
-  { items, batches }: StockRows,
-  now: number,
-  zone: SiteZone,
-): StockSummary {
+function buildSummary({ items, batches }: StockRows, now: number, zone: SiteZone): StockSummary {
   const endOfToday = getEndOfDay(getSiteDate(now, zone), zone);
-  const batchesByItemId = groupOpenBatches(batches);
+  const groupsByItemId = groupBatchesByItem(batches);
   const stocks: ItemStock[] = [];
   const itemCounts = { expiringToday: 0, within24h: 0, expired: 0, low: 0 };
   let expiredBatchCount = 0;
   let mislabelledBatchCount = 0;
 
   items.forEach((item) => {
-    const itemBatches = batchesByItemId.get(item.id);
-    if (!itemBatches && item.lowStockThreshold === null) return;
-    const stock = getItemStock(item, itemBatches ?? [], now);
-    if (!itemBatches && !stock.isLow) return;
+    const stock = getItemStock(item, groupsByItemId.get(item.id), now);
+    if (stock.activeCount + stock.expiredCount === 0 && !stock.isLow) return;
     stocks.push(stock);
     if (stock.nextExpiresAt <= endOfToday) itemCounts.expiringToday += 1;
     if (stock.nextExpiresAt <= now + DAY_MS) itemCounts.within24h += 1;
@@ -57,11 +58,29 @@ export function summarizeStock(
     now,
     endOfToday,
     stocks: stocks.sort(compareByFirstExpiry),
-    batchesByItemId,
+    groupsByItemId,
     itemCounts,
     expiredBatchCount,
     mislabelledBatchCount,
   };
+}
+
+const lastResultsByTable = new WeakMap<
+  StockRows['batches'],
+  { items: StockRows['items']; zone: SiteZone; summary: StockSummary }
+>();
+
+/**
+ * Derives everything that Home and Stock show, in time linear in the number of batches. Memoized on
+ * the identity of the tables, so that both tabs share one result.
+ */
+export function summarizeStock(rows: StockRows, now: number, zone: SiteZone): StockSummary {
+  const { items, batches } = rows;
+  const last = lastResultsByTable.get(batches);
+  if (last?.items === items && last.zone === zone && last.summary.now === now) return last.summary;
+  const summary = buildSummary(rows, now, zone);
+  lastResultsByTable.set(batches, { items, zone, summary });
+  return summary;
 }
 
 export function sortByExpiry(batches: readonly Batch[]): Batch[] {
@@ -73,11 +92,12 @@ export function sortByExpiry(batches: readonly Batch[]): Batch[] {
 /** Lists the `limit` unexpired batches that expire first. */
 export function listUseFirstBatches(summary: StockSummary, limit: number): Batch[] {
   // Those batches can belong only to the `limit` items whose next expiry is earliest.
-  const candidates = summary.stocks
-    .filter((stock) => stock.activeCount > 0)
-    .sort((left, right) => left.nextExpiresAt - right.nextExpiresAt)
-    .slice(0, limit)
-    .flatMap((stock) => summary.batchesByItemId.get(stock.item.id) ?? [])
+  const candidates = selectFirst(
+    summary.stocks.filter((stock) => stock.activeCount > 0),
+    limit,
+    (left, right) => left.nextExpiresAt - right.nextExpiresAt,
+  )
+    .flatMap((stock) => summary.groupsByItemId.get(stock.item.id)?.openBatches ?? [])
     .filter((batch) => getBatchStatus(batch, summary.now) === 'active');
   return sortByExpiry(candidates).slice(0, limit);
 }
