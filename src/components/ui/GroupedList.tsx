@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { SectionHeader } from './SectionHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -20,7 +21,7 @@ interface GroupedListProps<Item> {
   /** Sections without items are omitted. */
   sections: readonly ListSection<Item>[];
   getKey: (item: Item) => string;
-  /** A row renders again only when its item or this function changes, so memoize it. */
+  /** A row renders again only when its item's fields or this function changes, so memoize it. */
   renderItem: (item: Item) => ReactNode;
   header?: ReactElement;
   footer?: ReactElement;
@@ -65,8 +66,16 @@ function GroupedRow<Item>({ item, isFirst, isLast, renderItem }: GroupedRowProps
   );
 }
 
+/** A pull replaces every child of a changed row, such as a list's lines, with an equal object. */
+function areRowPropsEqual<Item>(
+  { item: previousItem, ...previousProps }: GroupedRowProps<Item>,
+  { item, ...props }: GroupedRowProps<Item>,
+): boolean {
+  return shallow(previousProps, props) && shallow(previousItem, item);
+}
+
 // memo() erases the type parameter.
-const MemoizedRow = memo(GroupedRow) as typeof GroupedRow;
+const MemoizedRow = memo(GroupedRow, areRowPropsEqual) as typeof GroupedRow;
 
 /** A virtualized list of outlined groups, for a `ScreenLayout` with `isScrollable={false}`. */
 export function GroupedList<Item>({
