@@ -35,6 +35,14 @@ export function getTotalHeight(lines: PdfText[]): number {
   return lines.reduce((height, line) => height + getLineHeight(line), 0);
 }
 
+/**
+ * pdfkit keeps the layout of every distinct word until the document ends, about 3 KB each. It
+ * does not keep that of text with a `features` option.
+ */
+function getLayoutOptions({ isUnique }: PdfText): PDFKit.Mixins.TextOptions {
+  return isUnique ? { features: [] } : {};
+}
+
 /** An A4 document that is drawn from top to bottom. It holds only its current page in memory. */
 export class PdfWriter {
   readonly document: PDFKit.PDFDocument;
@@ -88,7 +96,7 @@ export class PdfWriter {
       const { font, size } = PDF_TEXT_STYLES[text.style ?? 'body'];
       this.document.font(font).fontSize(size);
       const lines = wrapText(toPrintableText(text.text, font), width, (line) =>
-        this.document.widthOfString(line),
+        this.document.widthOfString(line, getLayoutOptions(text)),
       );
       return lines.map((line) => ({ ...text, text: line }));
     });
@@ -97,12 +105,17 @@ export class PdfWriter {
   /** With alignment `right`, `x` is the right edge. */
   drawLines(lines: PdfText[], x: number, y: number, alignment: 'left' | 'right' = 'left'): void {
     let lineTop = y;
-    for (const { text, style = 'body', color = 'ink' } of lines) {
+    for (const line of lines) {
+      const { text, style = 'body', color = 'ink' } = line;
       const { font, size, lineHeight } = PDF_TEXT_STYLES[style];
       this.document.font(font).fontSize(size).fillColor(PDF_COLORS[color]);
       const left = alignment === 'left' ? x : x - this.document.widthOfString(text);
       const baselineY = lineTop + lineHeight * 0.75;
-      this.document.text(text, left, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+      this.document.text(text, left, baselineY, {
+        ...getLayoutOptions(line),
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
       lineTop += lineHeight;
     }
   }

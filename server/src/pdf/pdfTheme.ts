@@ -30,4 +30,6 @@ export interface PdfText {
   text: string;
   style?: keyof typeof PDF_TEXT_STYLES;
   color?: PdfColor;
+  /** Set for a code that rarely occurs twice, such as a lot code. */
+  isUnique?: boolean;
 }

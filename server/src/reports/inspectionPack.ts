@@ -28,6 +28,7 @@ import {
   buildUnscheduledSection,
   type InspectionSection,
 } from './inspectionSections';
+import { omitRoutineRecords } from './reportContext';
 
 async function countRecords(context: ReportContext) {
   const counts = { records: 0, fails: 0, corrections: 0 };
@@ -83,13 +84,14 @@ export function createInspectionPackPdf(
   async function* drawPack(writer: PdfWriter): DrawingSteps {
     drawTitleBlock(writer);
     await drawSummary(writer, context);
+    const exceptionContext = omitRoutineRecords(context, database);
     const sections = [
-      buildFailSection(context),
-      buildCorrectionSection(context),
+      buildFailSection(exceptionContext),
+      buildCorrectionSection(exceptionContext),
       buildScheduledCheckSection(context),
-      buildUnscheduledSection(context),
+      buildUnscheduledSection(exceptionContext),
       buildCoolingSection(context),
-      buildDeliveryCheckSection(context),
+      buildDeliveryCheckSection(exceptionContext),
       buildDeliverySection(context, database),
     ];
     for (const section of sections) yield* drawSection(writer, section);

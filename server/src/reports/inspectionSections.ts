@@ -166,7 +166,13 @@ export function buildDeliverySection(
       const cells = [
         createTimeCell(batch.createdAt, context),
         [{ text: batch.itemNameSnapshot }, createCaption(quantityText)],
-        [{ text: batch.supplierName ?? '' }, createCaption(batch.supplierCode ?? 'No batch code')],
+        [
+          { text: batch.supplierName ?? '' },
+          {
+            ...createCaption(batch.supplierCode ?? 'No batch code'),
+            isUnique: batch.supplierCode !== null,
+          },
+        ],
         formatSiteTime(batch.expiresAt, site, 'd MMM yyyy'),
         getPersonName(batch.createdBy),
       ];

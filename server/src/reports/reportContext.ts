@@ -5,7 +5,7 @@ import {
   type ReportSource,
   type Site,
 } from '@lidmark/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import {
   coolingLogs,
@@ -22,19 +22,38 @@ import { isInSpan, readKeysetPages, type PageClauses } from './keysetPages';
 /** A list has up to 500 lines. */
 const LISTS_PER_PAGE = 50;
 
+function createRecordReader(
+  database: Database,
+  condition: SQL | undefined,
+): ReportSource['readRecords'] {
+  return (span) =>
+    readKeysetPages({
+      span,
+      keyColumns: [records.at, records.id],
+      readPage: (page: PageClauses) =>
+        readRows(database, 'records', { ...page, where: and(condition, page.where) }),
+      getKey: ({ at, id }) => [at, id],
+    });
+}
+
+/**
+ * Returns a context whose `readRecords` leaves out the scheduled temperature and cleaning checks
+ * that passed and have no correction. Those are nearly all of a site's records.
+ */
+export function omitRoutineRecords(context: ReportContext, database: Database): ReportContext {
+  const condition = sql`${records.siteId} = ${context.site.id} and (${records.result} = 'fail'
+    or ${records.scheduledAt} is null or ${records.type} not in ('temperature', 'cleaning')
+    or exists (select from ${records} correction where correction.corrects_id = ${records.id}))`;
+  const readRecords = createRecordReader(database, condition);
+  return { ...context, source: { ...context.source, readRecords } };
+}
+
 function createReportSource(database: Database, siteId: string): ReportSource {
   const isSiteRecord = eq(records.siteId, siteId);
   return {
     ...createBatchSource(database, siteId),
 
-    readRecords: (span) =>
-      readKeysetPages({
-        span,
-        keyColumns: [records.at, records.id],
-        readPage: (page: PageClauses) =>
-          readRows(database, 'records', { ...page, where: and(isSiteRecord, page.where) }),
-        getKey: ({ at, id }) => [at, id],
-      }),
+    readRecords: createRecordReader(database, isSiteRecord),
 
     readCorrections: (recordIds) =>
       readRows(database, 'records', {

@@ -15,7 +15,7 @@ import type { UserContext } from '../http/routeTypes';
 import { getAccessibleSite, listAccessibleSites } from '../sites/siteAccess';
 import { formatCursor, parseCursor, type Cursor } from './cursor';
 import { buildRowListsJson } from './readRows';
-import { getWindowCutoffs, WINDOW_CONDITIONS } from './replicaWindow';
+import { getWindowCutoffs, WINDOW_SELECTIONS, type RowSelection } from './replicaWindow';
 import { SYNCED_TABLES } from './syncedTables';
 
 /** A page ends with the version of the row at this count. */
@@ -27,27 +27,40 @@ interface Page {
   hasMore: boolean;
 }
 
+function joinQueries(queries: SQL[]): SQL {
+  return sql.join(queries, sql` union all `);
+}
+
+/** The `from` and `where` clauses for the rows of `selection` that are after the cursor. */
+function buildSource(tableName: TableName, { condition, isFoundByTime }: RowSelection) {
+  const { table } = SYNCED_TABLES[tableName];
+  // No index matches `version + 0`, so the planner cannot choose to walk the history by version.
+  const version = isFoundByTime ? sql`(${table.version} + 0)` : sql`${table.version}`;
+  const clauses = sql`from ${table} where ${table.siteId} = ${definePlaceholder('siteId', 'uuid')}
+    and ${version} > ${definePlaceholder('version', 'bigint')} and ${condition}`;
+  return { version, clauses };
+}
+
 /** One statement finds the page's last version and reads its rows, so both see one snapshot. */
-function preparePageQuery(name: string, buildFilter: (tableName: TableName) => SQL) {
-  function buildCondition(tableName: TableName): SQL {
-    const { table } = SYNCED_TABLES[tableName];
-    return sql`${table.siteId} = ${definePlaceholder('siteId', 'uuid')}
-      and ${table.version} > ${definePlaceholder('version', 'bigint')} and ${buildFilter(tableName)}`;
-  }
+function preparePageQuery(name: string, listSelections: (tableName: TableName) => RowSelection[]) {
+  const listSources = (tableName: TableName) =>
+    listSelections(tableName).map((selection) => buildSource(tableName, selection));
   const pageRowCount = sql.raw(String(PAGE_ROW_COUNT));
-  const versionQueries = TABLE_NAMES.map(
-    (tableName) => sql`(select version from ${SYNCED_TABLES[tableName].table}
-      where ${buildCondition(tableName)} order by version limit ${pageRowCount})`,
+  const versionQueries = TABLE_NAMES.flatMap(listSources).map(
+    ({ version, clauses }) =>
+      sql`(select ${version} as version ${clauses} order by 1 limit ${pageRowCount})`,
   );
-  const rowLists = buildRowListsJson(
-    (tableName) => sql`${buildCondition(tableName)}
-      and ${SYNCED_TABLES[tableName].table.version} <= page.last_version`,
-  );
+  const rowLists = buildRowListsJson((tableName) => {
+    const idQueries = listSources(tableName).map(
+      ({ version, clauses }) => sql`select id ${clauses} and ${version} <= page.last_version`,
+    );
+    return sql`${SYNCED_TABLES[tableName].table.id} = any(array(${joinQueries(idQueries)}))`;
+  });
   return prepareStatement<Page>(
     name,
     sql`with page as materialized (
         select sync_version, coalesce(
-          (select version from (${sql.join(versionQueries, sql` union all `)}) as versions
+          (select version from (${joinQueries(versionQueries)}) as versions
             order by version offset ${pageRowCount} - 1 limit 1),
           sync_version
         ) as last_version
@@ -59,18 +72,27 @@ function preparePageQuery(name: string, buildFilter: (tableName: TableName) => S
   );
 }
 
-const selectChangePage = preparePageQuery('select_change_page', () => sql`true`);
+const selectChangePage = preparePageQuery('select_change_page', () => [{ condition: sql`true` }]);
 
-const selectFirstSyncPage = preparePageQuery(
-  'select_first_sync_page',
-  (tableName) => sql`(${WINDOW_CONDITIONS[tableName]}
-    or ${SYNCED_TABLES[tableName].table.version} > ${sql.placeholder('firstSyncVersion')})`,
-);
+/** The window's rows, and every row that has changed since the first sync began. */
+const selectFirstSyncPage = preparePageQuery('select_first_sync_page', (tableName) => {
+  const { version } = SYNCED_TABLES[tableName].table;
+  const firstSyncVersion = definePlaceholder('firstSyncVersion', 'bigint');
+  return [
+    ...WINDOW_SELECTIONS[tableName].map((selection) => ({
+      ...selection,
+      condition: sql`${selection.condition} and ${version} + 0 <= ${firstSyncVersion}`,
+    })),
+    { condition: sql`${version} > ${firstSyncVersion}` },
+  ];
+});
 
-const windowCounts = TABLE_NAMES.map((tableName) => {
+const windowCounts = TABLE_NAMES.flatMap((tableName) => {
   const { table } = SYNCED_TABLES[tableName];
-  return sql`(select count(*) from ${table}
-    where ${table.siteId} = ${sql.placeholder('siteId')} and ${WINDOW_CONDITIONS[tableName]})`;
+  return WINDOW_SELECTIONS[tableName].map(
+    ({ condition }) => sql`(select count(*) from ${table}
+      where ${table.siteId} = ${sql.placeholder('siteId')} and ${condition})`,
+  );
 });
 
 const selectWindowRowCount = prepareStatement<{ rowCount: number }>(

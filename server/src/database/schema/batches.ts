@@ -77,7 +77,12 @@ export const batches = pgTable(
     uniqueIndex('batches_label_code_unique').on(table.orgId, table.labelCode),
     index('batches_item_index').on(table.itemId, table.createdAt, table.id),
     index('batches_created_index').on(table.siteId, table.createdAt, table.id),
-    index('batches_updated_index').on(table.siteId, table.updatedAt),
+    index('batches_open_pull_index')
+      .on(table.siteId, table.version)
+      .where(sql`${table.closedAt} is null`),
+    index('batches_closed_index')
+      .on(table.siteId, table.updatedAt)
+      .where(sql`${table.closedAt} is not null`),
     index('batches_parent_index')
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
