@@ -1,10 +1,11 @@
 import {
   assertManager,
   RECALL_PAGE_SIZE,
+  type Batch,
   type ParsedRouteInput,
   type recallRoutes,
 } from '@lidmark/domain';
-import { and, desc, eq, inArray, isNotNull, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { batches, items } from '../database/schema';
 import { buildSearchCondition } from '../database/search';
 import type { RouteHandlers, UserContext } from '../http/routeTypes';
@@ -12,6 +13,11 @@ import { listAccessibleSites } from '../sites/siteAccess';
 import { readRows } from '../sync/readRows';
 
 type RecallQuery = ParsedRouteInput<'searchRecall'>['query'];
+
+/** One more than a page, which shows whether another page follows. */
+const MATCH_LIMIT = RECALL_PAGE_SIZE + 1;
+const RECENT_BATCH_COUNT = 5000;
+const NEWEST_FIRST = [desc(batches.createdAt), desc(batches.id)];
 
 function buildMatchCondition(
   { field, text }: RecallQuery,
@@ -33,20 +39,41 @@ function buildCursorCondition({ beforeCreatedAt, beforeId }: RecallQuery): SQL |
   );
 }
 
+/**
+ * Selects one page of matches among the organization's newest closed batches. A common term fills
+ * the page from these, where a search index would first fetch its matches from all of history.
+ */
+function buildRecentCondition(query: RecallQuery, context: UserContext, isMatch: SQL | undefined) {
+  const isCandidate = and(
+    eq(batches.orgId, context.user.orgId),
+    isNotNull(batches.closedAt),
+    buildCursorCondition(query),
+  );
+  const order = sql.join(NEWEST_FIRST, sql`, `);
+  return sql`${batches.id} = any(array(
+    select id from (
+      select * from ${batches} where ${isCandidate} order by ${order} limit ${RECENT_BATCH_COUNT}
+    ) as ${batches} where ${isMatch} order by ${order} limit ${MATCH_LIMIT}))`;
+}
+
+async function readMatches(query: RecallQuery, context: UserContext): Promise<Batch[]> {
+  const siteIds = (await listAccessibleSites(context)).map(({ id }) => id);
+  const isMatch = and(inArray(batches.siteId, siteIds), buildMatchCondition(query, context));
+  const readPage = (where: SQL | undefined) =>
+    readRows(context.database, 'batches', { where, orderBy: NEWEST_FIRST, limit: MATCH_LIMIT });
+
+  if (query.state === 'closed') {
+    const recentMatches = await readPage(buildRecentCondition(query, context, isMatch));
+    if (recentMatches.length === MATCH_LIMIT) return recentMatches;
+  }
+  const hasState = query.state === 'open' ? isNull(batches.closedAt) : isNotNull(batches.closedAt);
+  return readPage(and(isMatch, hasState, buildCursorCondition(query)));
+}
+
 export const recallHandlers: RouteHandlers<typeof recallRoutes> = {
   async searchRecall({ query }, context) {
     assertManager(context.user);
-    const siteIds = (await listAccessibleSites(context)).map(({ id }) => id);
-    const matches = await readRows(context.database, 'batches', {
-      where: and(
-        inArray(batches.siteId, siteIds),
-        query.state === 'open' ? isNull(batches.closedAt) : isNotNull(batches.closedAt),
-        buildMatchCondition(query, context),
-        buildCursorCondition(query),
-      ),
-      orderBy: [desc(batches.createdAt), desc(batches.id)],
-      limit: RECALL_PAGE_SIZE + 1,
-    });
+    const matches = await readMatches(query, context);
     return {
       batches: matches.slice(0, RECALL_PAGE_SIZE),
       hasMore: matches.length > RECALL_PAGE_SIZE,
