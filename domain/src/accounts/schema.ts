@@ -47,7 +47,6 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const personSchema = userSchema.pick({ id: true, displayName: true });
-export type Person = z.infer<typeof personSchema>;
 
 /** Everything a device caches about one signed-in user. */
 export const accountSchema = z.object({

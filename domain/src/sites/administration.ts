@@ -23,7 +23,6 @@ export const siteFieldsSchema = z.object({
   currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a currency'),
   temperatureUnit: z.enum(TEMPERATURE_UNITS),
 });
-export type SiteFields = z.infer<typeof siteFieldsSchema>;
 
 export const newSiteSchema = siteFieldsSchema.extend({
   /** The site whose catalog the new site starts with. */
