@@ -26,14 +26,15 @@ export function selectDayRecords(
   rules: WorkingDayRules,
 ): SafetyRecord[] {
   const { startsAt, endsAt } = getWorkingDayBounds(date, rules);
-  const allRecords = [...records];
-  const originalIds = new Set<string>();
-  for (const record of allRecords) {
+  const candidates = [...records].filter((record) => {
+    if (record.correctsId !== null) return true;
     const time = getFilingTime(record);
-    const isInRange = time >= startsAt && time < endsAt + CHECK_OPENS_BEFORE_MS;
-    if (isInRange && record.correctsId === null) originalIds.add(record.id);
-  }
-  return allRecords.filter((record) => originalIds.has(getOriginalRecordId(record)));
+    return time >= startsAt && time < endsAt + CHECK_OPENS_BEFORE_MS;
+  });
+  const originalIds = new Set(
+    candidates.filter(({ correctsId }) => correctsId === null).map(({ id }) => id),
+  );
+  return candidates.filter((record) => originalIds.has(getOriginalRecordId(record)));
 }
 
 type DayLogQuery = Omit<ChecklistQuery, 'fromDate' | 'toDate' | 'records'> & {

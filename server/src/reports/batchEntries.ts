@@ -92,7 +92,9 @@ function selectPrints(database: Database, siteId: string, { where, orderBy, limi
       discardReason: batches.discardReason,
       parentReprintCount: parents.reprintCount,
       isCustomItem: items.custom,
-      isFirstPrint: sql<boolean>`not exists (select from ${batchEvents} earlier
+      // Most prints are their batch's first event, which needs no lookup.
+      isFirstPrint: sql<boolean>`${batchEvents.position} = 0 or not exists (
+        select from ${batchEvents} earlier
         where earlier.batch_id = ${batchEvents.batchId} and earlier.type = 'printed'
           and earlier.position < ${batchEvents.position})`,
     })
