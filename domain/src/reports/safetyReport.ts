@@ -122,10 +122,7 @@ function describeClosedDays(closedDates: string[]) {
 }
 
 /** A corrected observation counts once, on its original day, with its latest result. */
-async function summarizeEntries(
-  pages: Pages<RecordEntry>,
-  context: ReportContext,
-): Promise<ReportSummary> {
+async function countResults(pages: Pages<RecordEntry>, context: ReportContext) {
   const timeline = new Timeline(context, chooseInterval(context.range), 2);
   const counts = { pass: 0, fail: 0 };
   for await (const page of pages) {
@@ -135,7 +132,18 @@ async function summarizeEntries(
       timeline.addAmount(entry.at, result === 'pass' ? 0 : 1, 1);
     }
   }
-  const checks = await countChecks(context);
+  return { counts, timeline };
+}
+
+async function summarizeEntries(
+  pages: Pages<RecordEntry>,
+  context: ReportContext,
+): Promise<ReportSummary> {
+  // Concurrent, so that one pass computes while the other waits for the database.
+  const [{ counts, timeline }, checks] = await Promise.all([
+    countResults(pages, context),
+    countChecks(context),
+  ]);
   return {
     figures: [
       {

@@ -43,8 +43,7 @@ async function countRecords(context: ReportContext) {
 }
 
 async function drawSummary(writer: PdfWriter, context: ReportContext): Promise<void> {
-  const checks = await countChecks(context);
-  const records = await countRecords(context);
+  const [checks, records] = await Promise.all([countChecks(context), countRecords(context)]);
   drawFigures(writer, [
     { label: 'Completion rate', value: formatShare(checks.done, checks.expected), tone: 'neutral' },
     createCountFigure(checks.missed, 'Missed check', 'Missed checks', 'warning'),
