@@ -57,13 +57,26 @@ export function createMutationDispatcher(dependencies: Dependencies): MutationDi
     return { mutations, baseRows: rows, nextRows: draft.rows };
   }
 
+  // A draft copies each table that it changes, so a print reuses the draft that it previewed.
+  const previewedDrafts = new WeakMap<object, ReturnType<typeof draftMutations>>();
+
+  function takeDraft(scope: MutationScope, intents: readonly DispatchedIntent[]) {
+    const draft = previewedDrafts.get(intents);
+    previewedDrafts.delete(intents);
+    return draft?.baseRows === replica.getState().rows ? draft : draftMutations(scope, intents);
+  }
+
   return {
-    previewMutations: (scope, intents) => draftMutations(scope, intents).nextRows,
+    previewMutations(scope, intents) {
+      const draft = draftMutations(scope, intents);
+      previewedDrafts.set(intents, draft);
+      return draft.nextRows;
+    },
 
     dispatchMutations: (scope, intents) =>
       runSerially(async () => {
         if (intents.length === 0) return;
-        const { mutations, baseRows, nextRows } = draftMutations(scope, intents);
+        const { mutations, baseRows, nextRows } = takeDraft(scope, intents);
         await queue.getState().enqueueMutations(mutations, toActor(scope.actor));
         const hasPulledMeanwhile = replica.getState().rows !== baseRows;
         if (hasPulledMeanwhile) replica.getState().rebuildRows();
