@@ -11,14 +11,12 @@ export const startHttpBackend: StartBackend = async (getCurrentTime) => {
     api: server.api,
     async createOrganization() {
       const id = generateId();
-      await database
-        .insert(organizations)
-        .values({
-          id,
-          name: 'Test Kitchens',
-          licenceNumber: 'FB-0001',
-          createdAt: getCurrentTime(),
-        });
+      await database.insert(organizations).values({
+        id,
+        name: 'Test Kitchens',
+        licenceNumber: 'FB-0001',
+        createdAt: getCurrentTime(),
+      });
       return id;
     },
     createSite: (orgId, fields) => createTestSite(server, orgId, fields),
