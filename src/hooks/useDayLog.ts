@@ -1,11 +1,10 @@
 import {
-  buildDayLog,
   DAY_MS,
+  getDayLog,
   getWorkingDate,
   getWorkingDayBounds,
   getWorkingDayRules,
   HISTORY_WINDOW_MS,
-  selectDayRecords,
   type DayLog,
   type RouteInput,
   type SafetyRecord,
@@ -32,23 +31,11 @@ export function useWorkingDate(): string {
 function useDayLogOf(records: ReadonlyMap<string, SafetyRecord>, date: string): DayLog {
   const schedules = useRows('schedules');
   const settings = useSiteSettings();
-  const rules = useWorkingDayRules();
+  const zone = useSite();
   const now = useNow();
-  const dayRecords = useMemo(
-    () => selectDayRecords(records.values(), date, rules),
-    [records, date, rules],
-  );
   return useMemo(
-    () =>
-      buildDayLog({
-        schedules: schedules.values(),
-        records: dayRecords,
-        settings,
-        zone: rules.zone,
-        date,
-        now,
-      }),
-    [schedules, dayRecords, settings, rules, date, now],
+    () => getDayLog({ schedules, records, settings, zone, date, now }),
+    [schedules, records, settings, zone, date, now],
   );
 }
 

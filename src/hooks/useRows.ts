@@ -1,7 +1,9 @@
 import {
   createDefaultSiteSettings,
+  memoizeByIdentity,
   type DatingRules,
   type Row,
+  type Site,
   type SiteSettings,
   type TableName,
 } from '@lidmark/domain';
@@ -23,10 +25,12 @@ export function useRow<Table extends TableName>(
   return useStore(useAppRuntime().replica, (state) => (id ? state.rows[table].get(id) : undefined));
 }
 
+// One object for every caller, so that selectors memoized on the settings are shared.
+const getDefaultSettings = memoizeByIdentity((site: Site) => createDefaultSiteSettings(site.id));
+
 export function useSiteSettings(): SiteSettings {
-  const siteId = useSite().id;
-  const settings = useRow('siteSettings', siteId);
-  return useMemo(() => settings ?? createDefaultSiteSettings(siteId), [settings, siteId]);
+  const site = useSite();
+  return useRow('siteSettings', site.id) ?? getDefaultSettings(site);
 }
 
 export function useDatingRules(): DatingRules {

@@ -3,7 +3,7 @@ import { addCalendarDays } from '../common';
 import { listChecks, type Check, type ChecklistQuery } from './checklist';
 import { getOriginalRecordId, resolveCorrections, type ResolvedRecord } from './corrections';
 import { CHECK_OPENS_BEFORE_MS } from './occurrences';
-import type { SafetyRecord } from './schema';
+import type { CheckSchedule, SafetyRecord } from './schema';
 import { getWorkingDayBounds, getWorkingDayRules, type WorkingDayRules } from './workingDay';
 
 /** Everything about one working day. Each observation is in `checks` or in `otherRecords`. */
@@ -19,7 +19,7 @@ function getFilingTime(record: SafetyRecord): number {
   return record.scheduledAt ?? record.at;
 }
 
-/** Selects what `buildDayLog` needs of `records`, so that each minute's tick reads only those. */
+/** Selects what `buildDayLog` needs of `records`. */
 export function selectDayRecords(
   records: Iterable<SafetyRecord>,
   date: string,
@@ -58,4 +58,29 @@ export function buildDayLog(query: DayLogQuery): DayLog {
     })
     .sort((left, right) => compareByTimeAndId(right.original, left.original));
   return { checks, otherRecords, isClosed: settings.closedDates.includes(date) };
+}
+
+interface DayLogSource extends Omit<DayLogQuery, 'schedules' | 'records'> {
+  schedules: ReadonlyMap<string, CheckSchedule>;
+  records: ReadonlyMap<string, SafetyRecord>;
+}
+
+const lastResultsByTable = new WeakMap<
+  DayLogSource['records'],
+  { inputs: unknown[]; dayLog: DayLog }
+>();
+
+/** Memoized on the identity of each field, so that Home, the tab bar and Records share one result. */
+export function getDayLog(source: DayLogSource): DayLog {
+  const { records, schedules, settings, zone, date, now } = source;
+  const inputs = [schedules, settings, zone, date, now];
+  const last = lastResultsByTable.get(records);
+  if (last?.inputs.every((input, index) => input === inputs[index])) return last.dayLog;
+  const dayLog = buildDayLog({
+    ...source,
+    schedules: schedules.values(),
+    records: selectDayRecords(records.values(), date, getWorkingDayRules(settings, zone)),
+  });
+  lastResultsByTable.set(records, { inputs, dayLog });
+  return dayLog;
 }
