@@ -6,6 +6,11 @@ export function toSearchKey(text: string): string {
   return (/^[ -~]*$/.test(text) ? text : anyAscii(text)).toLowerCase();
 }
 
+/** The letters and digits of `toSearchKey(text)`, so that `LOT-77` and `lot 77` have one key. */
+export function toCodeKey(text: string): string {
+  return toSearchKey(text).replace(/[^a-z0-9]/g, '');
+}
+
 export function splitSearchTerms(query: string): string[] {
   return toSearchKey(query).split(/\s+/).filter(Boolean);
 }

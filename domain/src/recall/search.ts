@@ -6,14 +6,15 @@ import {
   matchesSearchTerms,
   shortTextSchema,
   splitSearchTerms,
+  toCodeKey,
   toSearchKey,
 } from '../common';
 
 export const recallSearchSchema = z.object({
   field: z.enum(['supplierCode', 'supplierName', 'item']),
-  // Text without a search term would match every batch.
+  // An empty key would match every batch.
   text: shortTextSchema.refine(
-    (text) => splitSearchTerms(text).join('').length >= 2,
+    (text) => toCodeKey(text).length >= 2,
     'Enter at least 2 letters or numbers',
   ),
 });
@@ -25,12 +26,13 @@ export function filterRecallMatches(
   items: ReadonlyMap<string, CatalogItem>,
   { field, text }: RecallSearch,
 ): Batch[] {
-  const terms = splitSearchTerms(text);
-  // Many batches share a value, and `toSearchKey` is the slow step.
+  const toKey = field === 'supplierCode' ? toCodeKey : toSearchKey;
+  const terms = splitSearchTerms(toKey(text));
+  // Many batches share a value, and `toKey` is the slow step.
   const isMatchByValue = new Map<string, boolean>();
   return [...batches].filter((batch) => {
     const value = (field === 'item' ? items.get(batch.itemId)?.name : batch[field]) ?? '';
-    const isMatch = isMatchByValue.get(value) ?? matchesSearchTerms(toSearchKey(value), terms);
+    const isMatch = isMatchByValue.get(value) ?? matchesSearchTerms(toKey(value), terms);
     isMatchByValue.set(value, isMatch);
     return isMatch;
   });

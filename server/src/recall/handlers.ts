@@ -1,6 +1,7 @@
 import {
   assertManager,
   RECALL_PAGE_SIZE,
+  toCodeKey,
   type Batch,
   type ParsedRouteInput,
   type recallRoutes,
@@ -23,7 +24,9 @@ function buildMatchCondition(
   { field, text }: RecallQuery,
   { database, user }: UserContext,
 ): SQL | undefined {
-  if (field !== 'item') return buildSearchCondition(batches[`${field}Key`], text);
+  if (field === 'supplierCode')
+    return buildSearchCondition(batches.supplierCodeKey, toCodeKey(text));
+  if (field === 'supplierName') return buildSearchCondition(batches.supplierNameKey, text);
   const itemIds = database
     .select({ id: items.id })
     .from(items)

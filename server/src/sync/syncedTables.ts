@@ -1,4 +1,4 @@
-import { toSearchKey, type Row, type TableName } from '@lidmark/domain';
+import { toCodeKey, toSearchKey, type Row, type TableName } from '@lidmark/domain';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as schema from '../database/schema';
 
@@ -48,19 +48,22 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   coolingLogs: { table: schema.coolingLogs },
 };
 
-/** Each search key column, with the field that it derives from. */
-export const SEARCH_KEY_SOURCES = {
-  nameKey: 'name',
-  supplierCodeKey: 'supplierCode',
-  supplierNameKey: 'supplierName',
+/** Each search key column, with the field that it derives from and the function that derives it. */
+export const SEARCH_KEY_SOURCES: Record<
+  string,
+  { field: string; toKey: (text: string) => string }
+> = {
+  nameKey: { field: 'name', toKey: toSearchKey },
+  supplierCodeKey: { field: 'supplierCode', toKey: toCodeKey },
+  supplierNameKey: { field: 'supplierName', toKey: toSearchKey },
 };
 
 type Fields = Record<string, unknown>;
 
 export function addSearchKeys(fields: Fields): Fields {
-  const searchKeys = Object.entries(SEARCH_KEY_SOURCES).flatMap(([key, source]) => {
-    const text = fields[source];
-    return typeof text === 'string' ? [[key, toSearchKey(text)]] : [];
+  const searchKeys = Object.entries(SEARCH_KEY_SOURCES).flatMap(([key, { field, toKey }]) => {
+    const text = fields[field];
+    return typeof text === 'string' ? [[key, toKey(text)]] : [];
   });
   return { ...fields, ...Object.fromEntries(searchKeys) };
 }

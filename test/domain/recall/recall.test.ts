@@ -17,7 +17,7 @@ import {
 
 const item = createTestItem();
 
-test.each(['', ' a ', '\u200b\u200b'])('recallSearchSchema refuses the text %j', (text) => {
+test.each(['', ' a ', '--', '\u200b\u200b'])('recallSearchSchema refuses the text %j', (text) => {
   expect(recallSearchSchema.safeParse({ field: 'item', text }).success).toBe(false);
 });
 
