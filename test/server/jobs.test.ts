@@ -8,9 +8,8 @@ import {
   buildBatchCreation,
   buildIntent,
   buildItemCreation,
-  createTestOrganization,
   pullAllRows,
-  startTestServer,
+  setUpTestOrganization,
   type TestServer,
   type TestUser,
 } from '../support/server';
@@ -19,14 +18,7 @@ let server: TestServer;
 let site: Site;
 let admin: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  ({ site, admin } = await createTestOrganization(server));
-});
+setUpTestOrganization((fixture) => ({ server, site, admin } = fixture));
 
 function getDependenciesAfter(dayCount: number) {
   const clock = { getCurrentTime: () => Date.now() + dayCount * DAY_MS };

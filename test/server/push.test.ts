@@ -10,7 +10,7 @@ import {
   createTestSite,
   createTestUser,
   pullAllRows,
-  startTestServer,
+  setUpTestOrganization,
   TEST_ITEM_FIELDS,
   type TestServer,
   type TestUser,
@@ -23,13 +23,9 @@ let itemId: string;
 let batchId: string;
 let labelCode: string;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+setUpTestOrganization((fixture) => ({ server, site, admin } = fixture));
 
 beforeEach(async () => {
-  ({ site, admin } = await createTestOrganization(server));
   itemId = generateId();
   const creation = buildBatchCreation(itemId, Date.now());
   ({ batchId, labelCode } = creation.payload);

@@ -7,26 +7,18 @@ import {
   createUnfinishedCoolingLog,
   type RowOwner,
 } from '../support/reports/reportRows';
-import {
-  createTestOrganization,
-  seedRows,
-  startTestServer,
-  type TestServer,
-  type TestUser,
-} from '../support/server';
+import { seedRows, setUpTestOrganization, type TestServer, type TestUser } from '../support/server';
 
 let server: TestServer;
 let site: Site;
 let admin: TestUser;
 let owner: RowOwner;
 
-beforeAll(async () => {
-  server = await startTestServer({ clock: { getCurrentTime: () => TEST_NOW } });
+setUpTestOrganization((fixture) => ({ server, site, admin } = fixture), {
+  clock: { getCurrentTime: () => TEST_NOW },
 });
-afterAll(() => server.close());
 
-beforeEach(async () => {
-  ({ site, admin } = await createTestOrganization(server));
+beforeEach(() => {
   owner = { siteId: site.id, userId: admin.id };
 });
 

@@ -1,4 +1,5 @@
 export * from './pullAllRows';
+export * from './setUpTestOrganization';
 export * from './testAccounts';
 export * from './testMutations';
 export * from './testServer';

@@ -9,7 +9,7 @@ import { createHttpApi } from '../../../src/services/api/httpApi';
 import { createTestDatabase } from './testDatabase';
 import { startTestSmtpServer } from './testSmtpServer';
 
-interface TestServerOptions {
+export interface TestServerOptions {
   clock?: Clock;
   /** Overrides the default variables, such as `CORS_ORIGINS` or `LOG_LEVEL`. */
   environment?: Record<string, string>;
