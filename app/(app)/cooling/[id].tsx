@@ -13,11 +13,11 @@ import { CoolingReadingSheet } from '../../../src/components/cooling/CoolingRead
 import { CoolingResult } from '../../../src/components/cooling/CoolingResult';
 import {
   Button,
-  EmptyView,
   ListGroup,
   ListItem,
   navigateBack,
   ScreenLayout,
+  UnavailableScreen,
 } from '../../../src/components/ui';
 import { useNow } from '../../../src/hooks/useNow';
 import { useRow } from '../../../src/hooks/useRows';
@@ -31,14 +31,12 @@ export default function CoolingLogScreen() {
 
   if (!log) {
     return (
-      <ScreenLayout title="Cooling">
-        <EmptyView
-          illustration="search"
-          title="Cooling log not found"
-          message="It may belong to another site, or be more than 90 days old."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </ScreenLayout>
+      <UnavailableScreen
+        screenTitle="Cooling"
+
+        title="Cooling log not found"
+        message="It may belong to another site, or be more than 90 days old."
+      />
     );
   }
 

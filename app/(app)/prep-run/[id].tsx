@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RunEditor } from '../../../src/components/prepRun/RunEditor';
-import { EmptyView, navigateBack, ScreenLayout } from '../../../src/components/ui';
+import { UnavailableScreen } from '../../../src/components/ui';
 import { useRow } from '../../../src/hooks/useRows';
 
 export default function SavedPrepRunScreen() {
@@ -10,13 +10,9 @@ export default function SavedPrepRunScreen() {
   const [run] = useState(useRow('prepRuns', id));
   if (run && !run.deleted) return <RunEditor initialRun={run} />;
   return (
-    <ScreenLayout>
-      <EmptyView
-        illustration="search"
-        title="This run isn’t here"
-        message="It may have been deleted, or belong to another site."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    </ScreenLayout>
+    <UnavailableScreen
+      title="This run isn’t here"
+      message="It may have been deleted, or belong to another site."
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { User } from '@lidmark/domain';
 import type { ReactNode } from 'react';
 import { useUser } from '../../hooks/useSession';
-import { EmptyView, navigateBack, ScreenLayout } from '../ui';
+import { UnavailableScreen } from '../ui';
 
 interface AccessGuardProps {
   isAllowed: (user: User) => boolean;
@@ -12,13 +12,10 @@ interface AccessGuardProps {
 export function AccessGuard({ isAllowed, children }: AccessGuardProps) {
   if (isAllowed(useUser())) return children;
   return (
-    <ScreenLayout>
-      <EmptyView
-        illustration="locked"
-        title="You don’t have access to this"
-        message="Ask your manager or administrator if you need it for your work."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    </ScreenLayout>
+    <UnavailableScreen
+      illustration="locked"
+      title="You don’t have access to this"
+      message="Ask your manager or administrator if you need it for your work."
+    />
   );
 }

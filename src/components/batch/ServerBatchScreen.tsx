@@ -5,7 +5,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useAccount, useSite } from '../../hooks/useSession';
 import { runAction } from '../../utils/runAction';
 import { QueryView } from '../app/QueryView';
-import { AlertBanner, Button, EmptyView, navigateBack, ScreenLayout } from '../ui';
+import { AlertBanner, Button, ScreenLayout, UnavailableScreen } from '../ui';
 import { BatchBody } from './BatchBody';
 
 /** A read-only batch outside the replica: an old one, one of another site, or one not yet pulled. */
@@ -25,14 +25,12 @@ export function ServerBatchScreen({ batchId }: { batchId: string }) {
 
   if (hasErrorCode(query.error, 'not_found', 'invalid_request')) {
     return (
-      <ScreenLayout title="Batch">
-        <EmptyView
-          illustration="search"
-          title="Batch not found"
-          message="It was never saved, or it belongs to a site that you don’t work at."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </ScreenLayout>
+      <UnavailableScreen
+        screenTitle="Batch"
+
+        title="Batch not found"
+        message="It was never saved, or it belongs to a site that you don’t work at."
+      />
     );
   }
 

@@ -2,7 +2,7 @@ import { listReceivableLines } from '@lidmark/domain';
 import { useState } from 'react';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRow, useRows } from '../../hooks/useRows';
-import { EmptyView, navigateBack, ScreenLayout } from '../ui';
+import { UnavailableScreen } from '../ui';
 import { buildLineValues } from './prefill';
 import { ReceiveForm } from './ReceiveForm';
 import type { ReceiveFormValues } from './receiveSchema';
@@ -21,18 +21,16 @@ export function ShoppingListReceiver({ listId }: { listId: string }) {
 
   if (!list || !current) {
     return (
-      <ScreenLayout title="Receive stock">
-        <EmptyView
-          illustration={list ? 'done' : 'shopping'}
-          title={list ? 'Nothing left to add' : 'That list isn’t on this phone'}
-          message={
-            list
-              ? 'Every catalog item that was bought on this list is already in stock.'
-              : 'It may belong to another site, or be more than 90 days old.'
-          }
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </ScreenLayout>
+      <UnavailableScreen
+        screenTitle="Receive stock"
+        illustration={list ? 'done' : 'shopping'}
+        title={list ? 'Nothing left to add' : 'That list isn’t on this phone'}
+        message={
+          list
+            ? 'Every catalog item that was bought on this list is already in stock.'
+            : 'It may belong to another site, or be more than 90 days old.'
+        }
+      />
     );
   }
 

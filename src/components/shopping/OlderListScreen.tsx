@@ -2,7 +2,7 @@ import { hasErrorCode, type ShoppingLine } from '@lidmark/domain';
 import { useRouteQuery } from '../../hooks/useApi';
 import { useSite } from '../../hooks/useSession';
 import { QueryView } from '../app/QueryView';
-import { AppText, EmptyView, navigateBack, ScreenLayout } from '../ui';
+import { AppText, ScreenLayout, UnavailableScreen } from '../ui';
 import { CompletedLineRow, LineList } from './LineRows';
 import { ShareListButton } from './ListHeaderActions';
 import { CompletedSummary } from './ListSummary';
@@ -13,14 +13,12 @@ function renderLine(line: ShoppingLine) {
 
 export function MissingListScreen() {
   return (
-    <ScreenLayout title="Shopping list">
-      <EmptyView
-        illustration="shopping"
-        title="This list isn’t here"
-        message="It has been deleted, or it belongs to another site."
-        action={{ label: 'Go back', onPress: navigateBack }}
-      />
-    </ScreenLayout>
+    <UnavailableScreen
+      screenTitle="Shopping list"
+      illustration="shopping"
+      title="This list isn’t here"
+      message="It has been deleted, or it belongs to another site."
+    />
   );
 }
 

@@ -45,6 +45,7 @@ export { TabBar } from './TabBar';
 export { DecimalField, NEXT_FIELD_PROPS, PasswordField, TextField } from './TextField';
 export { ToastHost } from './Toast';
 export { TopBar } from './TopBar';
+export { UnavailableScreen } from './UnavailableScreen';
 export { useAnnouncement } from './useAnnouncement';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { Wordmark } from './Wordmark';

@@ -2,7 +2,7 @@ import { isManager } from '@lidmark/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { AccessGuard } from '../../../../src/components/app/AccessGuard';
 import { ScheduleEditor } from '../../../../src/components/records/schedules/ScheduleEditor';
-import { EmptyView, navigateBack, ScreenLayout } from '../../../../src/components/ui';
+import { UnavailableScreen } from '../../../../src/components/ui';
 import { useRow } from '../../../../src/hooks/useRows';
 
 export default function EditScheduleScreen() {
@@ -13,14 +13,12 @@ export default function EditScheduleScreen() {
       {schedule ? (
         <ScheduleEditor schedule={schedule} />
       ) : (
-        <ScreenLayout title="Edit check">
-          <EmptyView
-            illustration="search"
-            title="Check not found"
-            message="It may belong to another site."
-            action={{ label: 'Go back', onPress: navigateBack }}
-          />
-        </ScreenLayout>
+        <UnavailableScreen
+          screenTitle="Edit check"
+
+          title="Check not found"
+          message="It may belong to another site."
+        />
       )}
     </AccessGuard>
   );
