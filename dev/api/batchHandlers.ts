@@ -1,10 +1,11 @@
 import {
   DomainError,
   findBatchByLabelCode,
+  hasFailedCooling,
   requireRow,
   type Batch,
+  type BatchLookup,
   type batchRoutes,
-  type BatchWithItem,
 } from '@lidmark/domain';
 import type { FakeHandlers, UserContext } from './handlerTypes';
 
@@ -13,18 +14,25 @@ export function listAccessibleBatches({ database, user }: UserContext): Batch[] 
   return [...database.rows.batches.values()].filter(({ siteId }) => siteIds.includes(siteId));
 }
 
-function attachItem({ database, user }: UserContext, batch: Batch | undefined): BatchWithItem {
+function buildBatchLookup({ database, user }: UserContext, batch: Batch | undefined): BatchLookup {
   if (!batch) throw new DomainError('not_found', `No such batch at the sites of user ${user.id}`);
-  return { batch, item: requireRow(database, 'items', batch.itemId) };
+  return {
+    batch,
+    item: requireRow(database, 'items', batch.itemId),
+    isCoolingFailed: hasFailedCooling(batch, database.rows.coolingLogs.values()),
+  };
 }
 
 export const batchHandlers: FakeHandlers<typeof batchRoutes> = {
   getBatch: (context, { params }) =>
-    attachItem(
+    buildBatchLookup(
       context,
       listAccessibleBatches(context).find(({ id }) => id === params.batchId),
     ),
 
   getBatchByLabelCode: (context, { params }) =>
-    attachItem(context, findBatchByLabelCode(listAccessibleBatches(context), params.labelCode)),
+    buildBatchLookup(
+      context,
+      findBatchByLabelCode(listAccessibleBatches(context), params.labelCode),
+    ),
 };

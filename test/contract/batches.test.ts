@@ -12,6 +12,7 @@ import {
   createTestItem,
   createTestLabelCode,
 } from '../support/domain';
+import { createFailedCoolingLog } from '../support/reports/reportRows';
 import { describeContract, type ContractUser } from './support/describeContract';
 
 const DELIVERY = { supplierCode: 'LOT-77', supplierName: 'Crèmerie du Port' };
@@ -53,7 +54,18 @@ describeContract('batches', (contract) => {
   ])('$route', ({ readBatch }) => {
     test('returns the batch with its item to staff', async () => {
       const seeded = await seedBatch();
-      expect(await readBatch(await contract.createUser(site), seeded.batch)).toEqual(seeded);
+      expect(await readBatch(await contract.createUser(site), seeded.batch)).toEqual({
+        ...seeded,
+        isCoolingFailed: false,
+      });
+    });
+
+    test('reports the failed cooling log of the root for a successor', async () => {
+      const { batch: root } = await seedBatch();
+      const { batch } = await seedBatch({ parentId: root.id, rootId: root.id });
+      const coolingLogs = [createFailedCoolingLog(root, contract.now)];
+      await contract.backend.seedRows(site.orgId, { coolingLogs });
+      expect(await readBatch(manager, batch)).toMatchObject({ isCoolingFailed: true });
     });
 
     test('hides a batch of a site that the user cannot access', async () => {
@@ -93,12 +105,19 @@ describeContract('batches', (contract) => {
       ['supplierName', 'PORT cremerie', 1],
       ['item', 'stock', 1],
       ['supplierCode', 'lot-78', 0],
-      ['supplierCode', '%%', 0],
-      ['supplierCode', 'lot_77', 0],
-      ['item', "'; --\\", 0],
+      ['supplierCode', 'LOT77', 1],
+      ['supplierCode', 'lot 7/7', 1],
+      ['supplierName', 'du%port', 0],
+      ['supplierName', 'du_port', 0],
+      ['item', "stock'; --\\", 0],
     ] as const)('by %s with %j finds %d', async (field, text, matchCount) => {
       await seedBatch();
       expect(await listMatchIds({ field, text })).toHaveLength(matchCount);
+    });
+
+    test.each(['LOT77', 'lot 77'])('finds the stored code %j by LOT-77', async (supplierCode) => {
+      const { batch } = await seedBatch({ supplierCode });
+      expect(await listMatchIds({ text: 'LOT-77' })).toEqual([batch.id]);
     });
 
     test('finds a successor as open and its parent as closed', async () => {

@@ -14,6 +14,8 @@ import {
 import { eq } from 'drizzle-orm';
 import { organizations } from '../../server/src/database/schema';
 import { PAGE_ROW_COUNT } from '../../server/src/sync/pullChanges';
+import { createTestBatch, createTestItem } from '../support/domain';
+import { createFailedCoolingLog } from '../support/reports/reportRows';
 import {
   buildBatchCreation,
   buildIntent,
@@ -23,7 +25,7 @@ import {
   createTestUser,
   pullAllRows,
   seedRows,
-  startTestServer,
+  setUpTestOrganization,
   TEST_ITEM_FIELDS,
   type TestServer,
   type TestUser,
@@ -33,14 +35,7 @@ let server: TestServer;
 let site: Site;
 let admin: TestUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  ({ site, admin } = await createTestOrganization(server));
-});
+setUpTestOrganization((fixture) => ({ server, site, admin } = fixture));
 
 function pullPage(since?: string, siteId = site.id) {
   return admin.callRoute('pullChanges', { query: { siteId, since } });
@@ -89,6 +84,14 @@ async function seedHistory(...agesInDays: number[]): Promise<RowMaps> {
   await seedRows(server, site.orgId, Object.fromEntries(lists));
   return rows;
 }
+
+test('a first pull holds the failed cooling log of a batch after 100 days', async () => {
+  const batch = createTestBatch(createTestItem({ siteId: site.id }), { createdBy: admin.id });
+  const log = createFailedCoolingLog(batch, Date.now() - 100 * DAY_MS);
+  await seedRows(server, site.orgId, { coolingLogs: [log] });
+
+  expect((await pullAllRows(admin)).rows.coolingLogs.get(log.id)).toEqual(log);
+});
 
 describe('changes', () => {
   test('returns only the rows that changed after the cursor', async () => {

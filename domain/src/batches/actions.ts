@@ -46,19 +46,10 @@ export function canStartCooling(batch: Batch, logs: Iterable<CoolingLog>, now: n
   );
 }
 
-/** True when the cooling log of `batch`, or of an ancestor that `batches` leads to, failed. */
-export function hasFailedCooling(
-  batch: Batch,
-  batches: ReadonlyMap<string, Batch>,
-  logs: Iterable<CoolingLog>,
-): boolean {
-  const lineageIds = [batch.id];
-  for (let id = batch.parentId; id !== null; id = batches.get(id)?.parentId ?? null) {
-    lineageIds.push(id);
-  }
-  return [...logs].some(
-    ({ result, batchId }) => result === 'fail' && batchId !== null && lineageIds.includes(batchId),
-  );
+/** Cooling starts only on a first batch, so a successor shares the result of its root. */
+export function hasFailedCooling(batch: Batch, logs: Iterable<CoolingLog>): boolean {
+  const rootId = batch.rootId ?? batch.id;
+  return [...logs].some(({ result, batchId }) => result === 'fail' && batchId === rootId);
 }
 
 export function countRemainingContainers(batch: Batch): number {

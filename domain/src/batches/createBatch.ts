@@ -61,6 +61,7 @@ export function createBatch(
     createdBy: context.actor.id,
     createdAt: context.occurredAt,
     parentId: null,
+    rootId: null,
     firstPreparedAt: details.preparedAt,
     reprintCount: 0,
     stage: null,

@@ -4,8 +4,13 @@ import { catalogItemSchema } from '../catalog/schema';
 import { idSchema, labelCodeSchema } from '../common';
 import { batchSchema } from './schema';
 
-const batchWithItemSchema = z.object({ batch: batchSchema, item: catalogItemSchema });
-export type BatchWithItem = z.infer<typeof batchWithItemSchema>;
+const batchLookupSchema = z.object({
+  batch: batchSchema,
+  item: catalogItemSchema,
+  isCoolingFailed: z.boolean(),
+});
+export type BatchLookup = z.infer<typeof batchLookupSchema>;
+export type BatchWithItem = Pick<BatchLookup, 'batch' | 'item'>;
 
 export const batchRoutes = {
   getBatch: defineRoute({
@@ -14,7 +19,7 @@ export const batchRoutes = {
     summary: 'Get a batch of any age, from any site of the user, with its item',
     access: 'user',
     params: z.object({ batchId: idSchema }),
-    response: batchWithItemSchema,
+    response: batchLookupSchema,
   }),
   getBatchByLabelCode: defineRoute({
     method: 'GET',
@@ -22,6 +27,6 @@ export const batchRoutes = {
     summary: 'Get the batch that has a label code, from any site of the user, with its item',
     access: 'user',
     params: z.object({ labelCode: labelCodeSchema }),
-    response: batchWithItemSchema,
+    response: batchLookupSchema,
   }),
 };

@@ -101,6 +101,8 @@ export const batchSchema = z.object({
 
   /** The batch that this one was reprinted, opened, frozen or thawed from. */
   parentId: idSchema.nullable(),
+  /** The first batch of the `parentId` chain, which may have left the replica. Null on that batch. */
+  rootId: idSchema.nullable(),
   firstPreparedAt: timestampSchema,
   reprintCount: z.int(),
   stage: z.enum(BATCH_STAGES).nullable(),

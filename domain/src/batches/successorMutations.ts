@@ -41,6 +41,7 @@ function getLineage(
   const isReprint = action === 'reprinted';
   return {
     parentId: parent.id,
+    rootId: parent.rootId ?? parent.id,
     firstPreparedAt: parent.firstPreparedAt,
     supplierCode: parent.supplierCode,
     supplierName: parent.supplierName,

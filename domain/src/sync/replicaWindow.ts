@@ -26,7 +26,9 @@ export function listRowsOutsideWindow(rows: ReadonlyRowMaps, now: number): RowRe
   for (const { id, updatedAt } of rows.records.values()) {
     if (updatedAt < historyCutoff) references.push({ table: 'records', id });
   }
-  for (const { id, result, updatedAt } of rows.coolingLogs.values()) {
+  for (const { id, batchId, result, updatedAt } of rows.coolingLogs.values()) {
+    // Frozen food outlasts the window, and its scan must still show the failure.
+    if (result === 'fail' && batchId !== null) continue;
     if (result !== null && updatedAt < historyCutoff) references.push({ table: 'coolingLogs', id });
   }
   return references;

@@ -1,14 +1,20 @@
-import { canAccessSite, DomainError, type batchRoutes, type BatchWithItem } from '@lidmark/domain';
+import {
+  canAccessSite,
+  DomainError,
+  hasFailedCooling,
+  type BatchLookup,
+  type batchRoutes,
+} from '@lidmark/domain';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { batches, items } from '../database/schema';
+import { batches, coolingLogs, items } from '../database/schema';
 import type { RouteHandlers, UserContext } from '../http/routeTypes';
 import { readRows } from '../sync/readRows';
 
 /** Throws `not_found` for a batch outside the user's sites too, so that its code reveals nothing. */
-async function readBatchWithItem(
+async function readBatchLookup(
   { database, user }: UserContext,
   condition: SQL,
-): Promise<BatchWithItem> {
+): Promise<BatchLookup> {
   const [batch] = await readRows(database, 'batches', {
     where: and(eq(batches.orgId, user.orgId), condition),
   });
@@ -17,12 +23,15 @@ async function readBatchWithItem(
   }
   const [item] = await readRows(database, 'items', { where: eq(items.id, batch.itemId) });
   if (!item) throw new Error(`Item ${batch.itemId} of batch ${batch.id} does not exist`);
-  return { batch, item };
+  const logs = await readRows(database, 'coolingLogs', {
+    where: eq(coolingLogs.batchId, batch.rootId ?? batch.id),
+  });
+  return { batch, item, isCoolingFailed: hasFailedCooling(batch, logs) };
 }
 
 export const batchHandlers: RouteHandlers<typeof batchRoutes> = {
-  getBatch: ({ params }, context) => readBatchWithItem(context, eq(batches.id, params.batchId)),
+  getBatch: ({ params }, context) => readBatchLookup(context, eq(batches.id, params.batchId)),
 
   getBatchByLabelCode: ({ params }, context) =>
-    readBatchWithItem(context, eq(batches.labelCode, params.labelCode)),
+    readBatchLookup(context, eq(batches.labelCode, params.labelCode)),
 };

@@ -38,7 +38,8 @@ export const WINDOW_SELECTIONS: Record<TableName, RowSelection[]> = {
   records: [{ condition: sql`${records.updatedAt} >= ${historyCutoff}`, isFoundByTime: true }],
   coolingLogs: [
     {
-      condition: sql`(${coolingLogs.result} is null or ${coolingLogs.updatedAt} >= ${historyCutoff})`,
+      condition: sql`(${coolingLogs.result} is null or ${coolingLogs.updatedAt} >= ${historyCutoff}
+        or (${coolingLogs.result} = 'fail' and ${coolingLogs.batchId} is not null))`,
     },
   ],
 };

@@ -1,5 +1,6 @@
 import {
   BATCH_STAGES,
+  hasFailedCooling,
   listBatchActions,
   type BatchAction,
   type BatchWithItem,
@@ -8,6 +9,7 @@ import { useState } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useBatchActions } from '../../hooks/useBatchActions';
 import { useNow } from '../../hooks/useNow';
+import { useRows } from '../../hooks/useRows';
 import { useSite, useUser } from '../../hooks/useSession';
 import { ScreenLayout } from '../ui';
 import { BatchBody } from './BatchBody';
@@ -22,6 +24,7 @@ import { StageSheet } from './StageSheet';
 export function ReplicaBatchScreen({ batch, item }: BatchWithItem) {
   const { syncNow } = useAppRuntime();
   const site = useSite();
+  const coolingLogs = useRows('coolingLogs');
   const actions = listBatchActions(batch, item, useUser(), useNow());
   const isActive = actions.includes('use');
   const [selection, setSelection] = useState<BatchAction | 'more' | null>(null);
@@ -43,7 +46,13 @@ export function ReplicaBatchScreen({ batch, item }: BatchWithItem) {
         )
       }
     >
-      <BatchBody batch={batch} item={item} zone={site} canPrint />
+      <BatchBody
+        batch={batch}
+        item={item}
+        isCoolingFailed={hasFailedCooling(batch, coolingLogs.values())}
+        zone={site}
+        canPrint
+      />
       {openAction === 'use' && <MarkUsedSheet {...sheetProps} onConfirm={markUsed} />}
       {openAction === 'discard' && (
         <DiscardSheet {...sheetProps} isExpired={!isActive} onConfirm={discardAmount} />

@@ -3,17 +3,15 @@ import {
   getFinalState,
   getSiteDate,
   getSiteTimeOfDay,
-  hasFailedCooling,
   listMissingAllergens,
   type Batch,
-  type BatchWithItem,
+  type BatchLookup,
   type FinalState,
   type SiteZone,
 } from '@lidmark/domain';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useNow } from '../../hooks/useNow';
-import { useRows } from '../../hooks/useRows';
 import { usePersonNames } from '../../hooks/useSession';
 import { formatDayAndTime, formatDuration } from '../../utils/formatTime';
 import { AlertBanner } from '../ui';
@@ -72,10 +70,13 @@ function FinalStateBanner({ batch, finalState, zone }: FinalStateBannerProps) {
 }
 
 /** Says at a glance whether the food may be used. */
-export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: SiteZone }) {
+export function StatusBanner({
+  batch,
+  item,
+  isCoolingFailed,
+  zone,
+}: BatchLookup & { zone: SiteZone }) {
   const now = useNow();
-  const batches = useRows('batches');
-  const coolingLogs = useRows('coolingLogs');
   const isClockWrong = useStore(useAppRuntime().isClockWrong, (state) => state.value);
   const { expiresAt } = batch;
   const finalState = getFinalState(batch);
@@ -85,7 +86,7 @@ export function StatusBanner({ batch, item, zone }: BatchWithItem & { zone: Site
   if (getBatchStatus(batch, now) === 'expired') {
     return <AlertBanner isSolid title={useBy} message="Do not use. Discard it now." />;
   }
-  if (hasFailedCooling(batch, batches, coolingLogs.values())) {
+  if (isCoolingFailed) {
     return (
       <AlertBanner
         isSolid

@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, type Batch } from '@lidmark/domain';
+import { DAY_MS, generateId, HOUR_MS, type Batch } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
-import { DEMO_LOGINS } from '../../../dev/demo/logins';
+import { DEMO_LOGINS, DEMO_ORGANIZATION_ID } from '../../../dev/demo/logins';
 import {
   createTestBackend,
   pressButton,
@@ -10,6 +10,7 @@ import {
 } from '../../support/app';
 import { seedBatch } from '../../support/app/batches';
 import { DEMO_TIME } from '../../support/demoTime';
+import { createFailedCoolingLog } from '../../support/reports/reportRows';
 
 let backend: TestBackend;
 beforeEach(() => {
@@ -47,6 +48,38 @@ test('does not call a batch "In date" while the clock is wrong', async () => {
 
   expect(screen.getByText(/^It can’t tell if this is in date/)).toBeOnTheScreen();
   expect(screen.queryByText('In date')).toBeNull();
+});
+
+test('offers the way back from a batch that does not exist', async () => {
+  const app = await renderAppAs('staff', { backend, initialUrl: `/batch/${generateId()}` });
+  await screen.findByText('Batch not found');
+
+  await pressButton('Go back');
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('shows the failed cooling check of a batch at another site', async () => {
+  const site = backend.server.addSite({ orgId: DEMO_ORGANIZATION_ID, name: 'Market Lane' });
+  const batch = seedBatch(backend, {}, { siteId: site.id });
+  backend.server.database.writeRows({ coolingLogs: [createFailedCoolingLog(batch, DEMO_TIME)] });
+
+  await renderAppAs('admin', { backend, initialUrl: `/batch/${batch.id}` });
+
+  expect(await screen.findByText(/^This batch belongs to/)).toBeOnTheScreen();
+  expect(screen.getByText('Failed its cooling check')).toBeOnTheScreen();
+});
+
+test('shows a 100-day-old failed cooling check when no ancestor is in the replica', async () => {
+  const closedAt = DEMO_TIME - 100 * DAY_MS;
+  const closure = { status: 'replaced', closedAt, updatedAt: closedAt } as const;
+  const root = seedBatch(backend, closure);
+  const parent = seedBatch(backend, { ...closure, parentId: root.id, rootId: root.id });
+  backend.server.database.writeRows({ coolingLogs: [createFailedCoolingLog(root, closedAt)] });
+
+  await openBatch(seedBatch(backend, { parentId: parent.id, rootId: root.id }));
+
+  expect(screen.getByText('Failed its cooling check')).toBeOnTheScreen();
 });
 
 test('tells the reader of a label that lost a race to go by the earlier use-by', async () => {

@@ -60,6 +60,7 @@ export function createTestBatch(item: CatalogItem, fields: Partial<Batch> = {}):
     createdBy: TEST_MANAGER.id,
     createdAt: preparedAt,
     parentId: null,
+    rootId: null,
     firstPreparedAt: preparedAt,
     reprintCount: 0,
     stage: null,

@@ -1,6 +1,7 @@
 import {
   generateId,
   type CheckSchedule,
+  type Batch,
   type CoolingLog,
   type SafetyRecord,
   type ShoppingLine,
@@ -75,6 +76,13 @@ export function createUnfinishedCoolingLog({ siteId, userId }: RowOwner, time: s
     finishedAt: null,
     updatedAt: at,
   };
+}
+
+/** A log of `batch` that failed at `time`. */
+export function createFailedCoolingLog(batch: Batch, time: number): CoolingLog {
+  const owner = { siteId: batch.siteId, userId: batch.createdBy };
+  const log = createUnfinishedCoolingLog(owner, new Date(time).toISOString());
+  return { ...log, batchId: batch.id, result: 'fail', finishedAt: time };
 }
 
 /** Each line is 2 kg of ticked lemons, unless `lines` says otherwise. */

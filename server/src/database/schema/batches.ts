@@ -48,7 +48,7 @@ export const batches = pgTable(
     isExpiryOverridden: boolean().notNull(),
     latestUseBy: instant(),
     supplierCode: text(),
-    /** `toSearchKey(supplierCode)`. */
+    /** `toCodeKey(supplierCode)`. */
     supplierCodeKey: text(),
     supplierName: text(),
     /** `toSearchKey(supplierName)`. */
@@ -56,8 +56,9 @@ export const batches = pgTable(
     createdBy: defineUserReference().notNull(),
     createdAt: instant().notNull(),
     // A parent and its successor refer to each other and a large write may store them in separate
-    // statements, so `parentId` and `replacedById` have no foreign key.
+    // statements, so `parentId`, `rootId` and `replacedById` have no foreign key.
     parentId: uuid(),
+    rootId: uuid(),
     firstPreparedAt: instant().notNull(),
     reprintCount: integer().notNull(),
     stage: text({ enum: BATCH_STAGES }),

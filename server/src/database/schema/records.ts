@@ -80,6 +80,7 @@ export const coolingLogs = pgTable(
   (table) => [
     ...defineSyncedConstraints('cooling_logs', table),
     index('cooling_logs_time_index').on(table.siteId, table.startedAt, table.id),
+    index('cooling_logs_batch_index').on(table.batchId),
     check('cooling_logs_rule_check', isOneOf(table.rule, COOLING_RULES)),
     check('cooling_logs_result_check', isOneOf(table.result, CHECK_RESULTS)),
   ],
