@@ -1,6 +1,8 @@
+import { DAY_MS, type Batch } from '@lidmark/domain';
+import type { Page } from '@playwright/test';
 import { DEMO_SECOND_SITE_ID } from '../../dev/demo/logins';
 import { captureScreen, expect, test } from '../support/e2e';
-import { clickButton, scanCode, scanDemoBatch } from '../support/e2e/batches';
+import { clickButton, findDemoBatch, scanCode, scanDemoBatch } from '../support/e2e/batches';
 
 test('scan @main', async ({ page, openApp }) => {
   await openApp({ role: 'staff', path: '/scan' });
@@ -78,6 +80,54 @@ test('expired batch @main', async ({ page, openApp }) => {
   await clickButton(page, 'Discard 0.8 kg');
   await expect(page.getByText('Discarded: expired', { exact: true })).toBeVisible();
   await captureScreen(page, 'batch-discarded');
+});
+
+test.describe('scan warnings', () => {
+  test.beforeEach(({ openApp }) => openApp({ role: 'staff', path: '/scan' }));
+
+  /** Stores `batch` on the server, and starts a sync by returning the app to the foreground. */
+  function replaceBatch(page: Page, batch: Batch) {
+    return page.evaluate((row) => {
+      window.lidmark.server?.database.writeRows({ batches: [row] });
+      window.lidmark.services.lifecycle.setForeground(true);
+    }, batch);
+  }
+
+  test('food labelled twice', async ({ page }) => {
+    const loser = await findDemoBatch(page, 'Chicken stock', { status: 'replaced' });
+    const { replacedById, createdBy: userId, updatedAt: at } = loser;
+    const inheritedState = {
+      status: 'replaced',
+      discardReason: null,
+      replacedById,
+      userId,
+      at,
+    } as const;
+    await replaceBatch(page, { ...loser, stage: 'thawed', inheritedState });
+    await scanCode(page, loser.labelCode);
+    await expect(page.getByText('This food was labelled twice')).toBeVisible();
+    await captureScreen(page, 'batch-labelled-twice');
+  });
+
+  test('label with a later use-by', async ({ page }) => {
+    const batch = await findDemoBatch(page, 'Chicken stock');
+    const printedExpiresAt = batch.expiresAt + DAY_MS;
+    const events = batch.events.map((event) => ({ ...event, printedExpiresAt }));
+    await replaceBatch(page, { ...batch, events });
+    await scanCode(page, batch.labelCode);
+    await expect(page.getByText('The label may show a later use-by')).toBeVisible();
+    await captureScreen(page, 'batch-later-label');
+  });
+
+  test('wrong clock', async ({ page }) => {
+    await page.evaluate((skewMs) => {
+      window.lidmark.services.setClockSkew(skewMs);
+      window.lidmark.services.lifecycle.setForeground(true);
+    }, -DAY_MS);
+    await scanDemoBatch(page, 'Chicken stock');
+    await expect(page.getByText(/^It can’t tell if this is in date/)).toBeVisible();
+    await captureScreen(page, 'batch-wrong-clock');
+  });
 });
 
 test('unknown batch', async ({ page, openApp }) => {
