@@ -90,8 +90,9 @@ export const batches = pgTable(
     index('batches_parent_index')
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
+    // With `itemId`, the overview counts expired items from this index alone.
     index('batches_open_index')
-      .on(table.siteId, table.expiresAt)
+      .on(table.siteId, table.expiresAt, table.itemId)
       .where(sql`${table.closedAt} is null`),
     index('batches_open_item_index')
       .on(table.itemId)
