@@ -66,14 +66,15 @@ export function listRecentItems(
   lastBatches: ReadonlyMap<string, Batch>,
   earlierBatches: ReadonlyMap<string, Batch>,
 ): CatalogItem[] {
-  const getPrintTime = (item: CatalogItem) => earlierBatches.get(item.id)?.createdAt ?? 0;
-  const printableItems = items.filter((item) => {
+  const candidates: { item: CatalogItem; printedAt: number }[] = [];
+  items.forEach((item) => {
     const lastBatch = lastBatches.get(item.id);
-    return lastBatch !== undefined && canConvertUnit(lastBatch.unit, item.unit);
+    if (!lastBatch || !canConvertUnit(lastBatch.unit, item.unit)) return;
+    candidates.push({ item, printedAt: earlierBatches.get(item.id)?.createdAt ?? 0 });
   });
   return selectFirst(
-    printableItems,
+    candidates,
     RECENT_ITEM_COUNT,
-    (left, right) => getPrintTime(right) - getPrintTime(left),
-  );
+    (left, right) => right.printedAt - left.printedAt,
+  ).map(({ item }) => item);
 }

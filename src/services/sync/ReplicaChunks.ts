@@ -15,7 +15,7 @@ const ROWS_PER_CHUNK: Record<TableName, number> = {
 export interface ReplicaChunk {
   table: TableName;
   index: number;
-  rowIds: Set<string>;
+  rowIds: string[];
 }
 
 /** Assigns each row to a storage value for life, and tracks which values need rewriting. */
@@ -28,8 +28,6 @@ export class ReplicaChunks {
 
   /** Registers a chunk that was read from storage, or a new empty one. */
   addChunk(chunk: ReplicaChunk): ReplicaChunk {
-    const chunkByRowId = this.getChunkByRowId(chunk.table);
-    for (const id of chunk.rowIds) chunkByRowId.set(id, chunk);
     this.chunks.add(chunk);
     this.lastChunkByTable.set(chunk.table, chunk);
     this.nextIndex = Math.max(this.nextIndex, chunk.index + 1);
@@ -38,9 +36,12 @@ export class ReplicaChunks {
 
   markRowChanged({ table, id }: RowReference): void {
     const chunkByRowId = this.getChunkByRowId(table);
-    const chunk = chunkByRowId.get(id) ?? this.getChunkWithRoom(table);
-    chunk.rowIds.add(id);
-    chunkByRowId.set(id, chunk);
+    let chunk = chunkByRowId.get(id);
+    if (!chunk) {
+      chunk = this.getChunkWithRoom(table);
+      chunk.rowIds.push(id);
+      chunkByRowId.set(id, chunk);
+    }
     this.dirtyChunks.add(chunk);
   }
 
@@ -48,14 +49,14 @@ export class ReplicaChunks {
     const chunkByRowId = this.getChunkByRowId(table);
     const chunk = chunkByRowId.get(id);
     if (!chunk) return;
-    chunk.rowIds.delete(id);
+    chunk.rowIds = chunk.rowIds.filter((rowId) => rowId !== id);
     chunkByRowId.delete(id);
     this.dirtyChunks.add(chunk);
   }
 
   /** Unregisters and returns the chunks that hold no rows. */
   takeEmptyChunks(): ReplicaChunk[] {
-    const emptyChunks = [...this.dirtyChunks].filter((chunk) => chunk.rowIds.size === 0);
+    const emptyChunks = [...this.dirtyChunks].filter((chunk) => chunk.rowIds.length === 0);
     for (const chunk of emptyChunks) {
       this.chunks.delete(chunk);
       this.dirtyChunks.delete(chunk);
@@ -63,15 +64,22 @@ export class ReplicaChunks {
     return emptyChunks;
   }
 
+  /** Built at a table's first change, which keeps the work out of the app's start. */
   private getChunkByRowId(table: TableName): Map<string, ReplicaChunk> {
-    const chunkByRowId = this.chunksByRowId.get(table) ?? new Map<string, ReplicaChunk>();
+    const builtIndex = this.chunksByRowId.get(table);
+    if (builtIndex) return builtIndex;
+    const chunkByRowId = new Map<string, ReplicaChunk>();
+    for (const chunk of this.chunks) {
+      if (chunk.table === table) chunk.rowIds.forEach((id) => chunkByRowId.set(id, chunk));
+    }
     this.chunksByRowId.set(table, chunkByRowId);
     return chunkByRowId;
   }
 
   private getChunkWithRoom(table: TableName): ReplicaChunk {
     const chunk = this.lastChunkByTable.get(table);
-    if (chunk && this.chunks.has(chunk) && chunk.rowIds.size < ROWS_PER_CHUNK[table]) return chunk;
-    return this.addChunk({ table, index: this.nextIndex, rowIds: new Set() });
+    if (chunk && this.chunks.has(chunk) && chunk.rowIds.length < ROWS_PER_CHUNK[table])
+      return chunk;
+    return this.addChunk({ table, index: this.nextIndex, rowIds: [] });
   }
 }

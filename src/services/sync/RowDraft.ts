@@ -10,6 +10,7 @@ import {
   type SiteZone,
   type TableName,
 } from '@lidmark/domain';
+import { RowTable } from './RowTable';
 
 /**
  * Copy-on-write changes to row maps. An untouched table keeps its identity, so that selectors
@@ -17,7 +18,7 @@ import {
  */
 export class RowDraft {
   rows: ReadonlyRowMaps;
-  private readonly copiedTables = new Map<TableName, Map<string, Row>>();
+  private readonly copiedTables = new Map<TableName, RowTable<Row>>();
 
   constructor(baseRows: ReadonlyRowMaps) {
     this.rows = baseRows;
@@ -25,12 +26,15 @@ export class RowDraft {
 
   putRows(changes: RowChanges): void {
     for (const table of TABLE_NAMES) {
-      for (const row of changes[table] ?? []) this.getWritableTable(table).set(row.id, row);
+      const rows: Row[] = changes[table] ?? [];
+      if (rows.length === 0) continue;
+      const writableTable = this.getWritableTable(table);
+      rows.forEach((row) => writableTable.putRow(row));
     }
   }
 
   deleteRows(references: readonly RowReference[]): void {
-    for (const { table, id } of references) this.getWritableTable(table).delete(id);
+    for (const { table, id } of references) this.getWritableTable(table).deleteRow(id);
   }
 
   /** Throws `DomainError`, leaving the draft unchanged, when the mutation is rejected. */
@@ -46,10 +50,10 @@ export class RowDraft {
     this.putRows(applyMutation(context, mutation));
   }
 
-  private getWritableTable(table: TableName): Map<string, Row> {
+  private getWritableTable(table: TableName): RowTable<Row> {
     let rowsById = this.copiedTables.get(table);
     if (!rowsById) {
-      rowsById = new Map<string, Row>(this.rows[table]);
+      rowsById = RowTable.copyTable<Row>(this.rows[table]);
       this.copiedTables.set(table, rowsById);
       this.rows = { ...this.rows, [table]: rowsById };
     }

@@ -1,7 +1,6 @@
 import {
   createRowMaps,
   listRowsOutsideWindow,
-  putRows,
   TABLE_NAMES,
   type PullResponse,
   type ReadonlyRowMaps,
@@ -108,7 +107,7 @@ export class SiteReplica {
     }
     const emptyChunks = this.chunks.takeEmptyChunks();
     for (const chunk of this.chunks.dirtyChunks) {
-      const rows = [...chunk.rowIds].map((id) => this.rows[chunk.table].get(id));
+      const rows = chunk.rowIds.map((id) => this.rows[chunk.table].get(id));
       await writeVersionedJson(this.storage, this.getChunkKey(chunk), rows);
       this.chunks.dirtyChunks.delete(chunk);
     }
@@ -155,14 +154,14 @@ export class SiteReplica {
     if (!manifest) return;
     const { chunks, ...position } = manifest;
     const texts = await this.storage.getItems(chunks.map((chunk) => this.getChunkKey(chunk)));
-    const rowMaps = createRowMaps();
+    const draft = new RowDraft(createRowMaps());
     chunks.forEach((chunk, chunkPosition) => {
       const rows = parseVersionedJson<Row[]>(texts[chunkPosition]);
       if (!rows) throw new Error(`Replica chunk ${this.getChunkKey(chunk)} is unreadable`);
-      putRows(rowMaps, { [chunk.table]: rows });
-      this.chunks.addChunk({ ...chunk, rowIds: new Set(rows.map((row) => row.id)) });
+      draft.putRows({ [chunk.table]: rows });
+      this.chunks.addChunk({ ...chunk, rowIds: rows.map((row) => row.id) });
     });
-    this.rows = rowMaps;
+    this.rows = draft.rows;
     this.position = position;
   }
 }
