@@ -73,6 +73,12 @@ export function createReportSource(rows: ReadonlyRowMaps, siteId: string): Repor
     readDiscards: (span) => readSinglePage(batches.flatMap(listDiscards), span, ({ at }) => at),
     readOpenBatches: (span) => readSinglePage(openBatches, span, ({ expiresAt }) => expiresAt),
     readPrints: (span) => readSinglePage(prints, span, ({ at }) => at),
+    readPrintGroups: async (span) =>
+      selectInSpan(prints, span, ({ at }) => at).map((entry) => ({
+        ...entry,
+        printCount: 1,
+        labelCount: entry.copies ?? 0,
+      })),
     readCompletedLists: (span) =>
       readSinglePage(listRows('shoppingLists'), span, ({ completedAt }) => completedAt),
   };

@@ -1,4 +1,10 @@
-import { addCalendarDays, countCalendarDays, formatCalendarDate, getSiteDate } from '../common';
+import {
+  addCalendarDays,
+  countCalendarDays,
+  formatCalendarDate,
+  getSiteDate,
+  getStartOfDay,
+} from '../common';
 import type { DateRange } from './schema';
 import type { ReportContext } from './source';
 
@@ -19,6 +25,8 @@ export function chooseInterval({ from, to }: DateRange): Interval {
 
 /** Totals for each day or month of a report's range, in site time. */
 export class Timeline {
+  /** The first instant of each period, ascending. */
+  readonly periodStarts: number[] = [];
   private readonly periodsByKey = new Map<string, TimelinePeriod>();
 
   constructor(
@@ -26,9 +34,10 @@ export class Timeline {
     readonly interval: Interval,
     seriesCount: number,
   ) {
-    const { range, settings } = context;
+    const { range, settings, site } = context;
     for (let date = range.from; date <= range.to; date = addCalendarDays(date, 1)) {
       if (this.periodsByKey.has(this.getPeriodKey(date))) continue;
+      this.periodStarts.push(getStartOfDay(date, site));
       this.periodsByKey.set(this.getPeriodKey(date), {
         label: formatCalendarDate(date, interval === 'day' ? 'EEE d MMM' : 'MMM yyyy'),
         isClosedDay: interval === 'day' && settings.closedDates.includes(date),

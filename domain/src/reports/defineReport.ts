@@ -9,13 +9,22 @@ export type ReportSummary = Pick<ReportPreview, 'figures' | 'chart' | 'notes'>;
 /** A CSV column: its heading, and the function that gives its cell. */
 export type ReportColumn<Entry> = [heading: string, getCell: (entry: Entry) => CsvRow[number]];
 
-interface ReportDefinition<Entry> {
+interface EntryDefinition<Entry> {
   /** One entry is one CSV row. */
   readEntries(context: ReportContext): Pages<Entry>;
   listColumns(context: ReportContext): ReportColumn<Entry>[];
   toPreviewRow(entry: Entry, context: ReportContext): PreviewRow;
+}
+
+interface StreamedDefinition<Entry> extends EntryDefinition<Entry> {
   /** Must consume all of `pages` and keep only totals. */
   summarizeEntries(pages: Pages<Entry>, context: ReportContext): Promise<ReportSummary>;
+}
+
+/** For a report with too many entries to read for a preview. */
+interface AggregatedDefinition<Entry> extends EntryDefinition<Entry> {
+  /** `rowCount` is the number of entries of `readEntries`. */
+  readSummary(context: ReportContext): Promise<ReportSummary & { rowCount: number }>;
 }
 
 export interface Report {
@@ -24,23 +33,46 @@ export interface Report {
   readCsvRows(context: ReportContext): Pages<CsvRow>;
 }
 
-/** The preview and the CSV read the same entries, so their row counts and totals agree. */
-export function defineReport<Entry>(definition: ReportDefinition<Entry>): Report {
+async function buildStreamedPreview<Entry>(
+  definition: StreamedDefinition<Entry>,
+  context: ReportContext,
+): Promise<ReportPreview> {
+  const rows: PreviewRow[] = [];
+  let rowCount = 0;
+  async function* readSampledPages(): Pages<Entry> {
+    for await (const page of definition.readEntries(context)) {
+      const sample = page.slice(0, PREVIEW_ROW_COUNT - rows.length);
+      rows.push(...sample.map((entry) => definition.toPreviewRow(entry, context)));
+      rowCount += page.length;
+      yield page;
+    }
+  }
+  const summary = await definition.summarizeEntries(readSampledPages(), context);
+  return { ...summary, rowCount, rows };
+}
+
+async function buildAggregatedPreview<Entry>(
+  definition: AggregatedDefinition<Entry>,
+  context: ReportContext,
+): Promise<ReportPreview> {
+  const entries: Entry[] = [];
+  for await (const page of definition.readEntries(context)) {
+    entries.push(...page.slice(0, PREVIEW_ROW_COUNT - entries.length));
+    if (entries.length === PREVIEW_ROW_COUNT) break;
+  }
+  const rows = entries.map((entry) => definition.toPreviewRow(entry, context));
+  return { ...(await definition.readSummary(context)), rows };
+}
+
+/** The preview and the CSV cover the same entries, so their row counts and totals agree. */
+export function defineReport<Entry>(
+  definition: StreamedDefinition<Entry> | AggregatedDefinition<Entry>,
+): Report {
   return {
-    async buildPreview(context) {
-      const rows: PreviewRow[] = [];
-      let rowCount = 0;
-      async function* readSampledPages(): Pages<Entry> {
-        for await (const page of definition.readEntries(context)) {
-          const sample = page.slice(0, PREVIEW_ROW_COUNT - rows.length);
-          rows.push(...sample.map((entry) => definition.toPreviewRow(entry, context)));
-          rowCount += page.length;
-          yield page;
-        }
-      }
-      const summary = await definition.summarizeEntries(readSampledPages(), context);
-      return { ...summary, rowCount, rows };
-    },
+    buildPreview: (context) =>
+      'readSummary' in definition
+        ? buildAggregatedPreview(definition, context)
+        : buildStreamedPreview(definition, context),
 
     listCsvHeadings: (context) => definition.listColumns(context).map(([heading]) => heading),
 

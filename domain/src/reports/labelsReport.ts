@@ -6,10 +6,9 @@ import {
   formatYesNo,
   listTimeColumns,
   type ReportColumn,
-  type ReportSummary,
 } from './defineReport';
 import type { PreviewRow, ReportChart } from './schema';
-import { toTimeSpan, type Pages, type PrintEntry, type ReportContext } from './source';
+import { toTimeSpan, type PrintAttributes, type PrintEntry, type ReportContext } from './source';
 import { chooseInterval, findHighestBar, sumValues, Timeline } from './Timeline';
 
 const PRINT_KIND_NAMES = {
@@ -22,7 +21,7 @@ const PRINT_KIND_NAMES = {
   correction: 'Corrected',
 };
 
-function getPrintKind(entry: PrintEntry): keyof typeof PRINT_KIND_NAMES {
+function getPrintKind(entry: PrintAttributes): keyof typeof PRINT_KIND_NAMES {
   if (entry.correctedAllergens !== null) return 'correction';
   if (!entry.isFirstPrint) return 'copy';
   // A successor inherits reprintCount and stage, so only an increase marks a reprint.
@@ -91,23 +90,23 @@ function buildLabelChart(timeline: Timeline): ReportChart {
 }
 
 /** Reprints, overrides and custom items count batches, whatever their number of copies. */
-async function summarizeEntries(
-  pages: Pages<PrintEntry>,
-  context: ReportContext,
-): Promise<ReportSummary> {
-  const timeline = new Timeline(context, chooseInterval(context.range), 2);
-  const counts = { labels: 0, reprints: 0, overrides: 0, customItems: 0 };
-  for await (const page of pages) {
-    for (const entry of page) {
-      const isReprint = getPrintKind(entry) === 'reprint';
-      timeline.addAmount(entry.at, isReprint ? 1 : 0, entry.copies ?? 0);
-      counts.labels += entry.copies ?? 0;
-      if (isReprint) counts.reprints += 1;
-      if (entry.isFirstPrint && entry.isExpiryOverridden) counts.overrides += 1;
-      if (entry.isFirstPrint && entry.isCustomItem) counts.customItems += 1;
-    }
+async function readSummary(context: ReportContext) {
+  const { source, range, site } = context;
+  const timeline = new Timeline(context, chooseInterval(range), 2);
+  const groups = await source.readPrintGroups(toTimeSpan(range, site), timeline.periodStarts);
+  const counts = { prints: 0, labels: 0, reprints: 0, overrides: 0, customItems: 0 };
+  for (const group of groups) {
+    const { printCount, labelCount } = group;
+    const isReprint = getPrintKind(group) === 'reprint';
+    timeline.addAmount(group.at, isReprint ? 1 : 0, labelCount);
+    counts.prints += printCount;
+    counts.labels += labelCount;
+    if (isReprint) counts.reprints += printCount;
+    if (group.isFirstPrint && group.isExpiryOverridden) counts.overrides += printCount;
+    if (group.isFirstPrint && group.isCustomItem) counts.customItems += printCount;
   }
   return {
+    rowCount: counts.prints,
     figures: [
       createCountFigure(counts.labels, 'Label printed', 'Labels printed'),
       createCountFigure(counts.reprints, 'Reprint', 'Reprints'),
@@ -123,5 +122,5 @@ export const labelsReport = defineReport({
   readEntries: ({ source, range, site }) => source.readPrints(toTimeSpan(range, site)),
   listColumns,
   toPreviewRow,
-  summarizeEntries,
+  readSummary,
 });

@@ -52,6 +52,27 @@ export interface PrintEntry
   isCustomItem: boolean;
 }
 
+/** The fields that decide how a print is counted. */
+export type PrintAttributes = Pick<
+  PrintEntry,
+  | 'correctedAllergens'
+  | 'isFirstPrint'
+  | 'reprintCount'
+  | 'parentReprintCount'
+  | 'stage'
+  | 'isExpiryOverridden'
+  | 'isCustomItem'
+>;
+
+/** Prints of one period that have equal attributes. */
+export interface PrintGroup extends PrintAttributes {
+  /** The time of the earliest print. */
+  at: number;
+  printCount: number;
+  /** The sum of the prints' `copies`. */
+  labelCount: number;
+}
+
 /**
  * One site's stored rows. The server and the fake each implement it, and every report rule is
  * written once on top of it. Batches with an `inheritedState` are left out.
@@ -69,6 +90,8 @@ export interface ReportSource {
   /** Open batches, by `expiresAt`. */
   readOpenBatches(span: TimeSpan): Pages<OpenBatchEntry>;
   readPrints(span: TimeSpan): Pages<PrintEntry>;
+  /** Totals of the entries of `readPrints`. No group crosses one of the ascending `periodStarts`. */
+  readPrintGroups(span: TimeSpan, periodStarts: number[]): Promise<PrintGroup[]>;
   /** By `completedAt`. */
   readCompletedLists(span: TimeSpan): Pages<ShoppingList>;
 }

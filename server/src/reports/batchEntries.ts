@@ -1,9 +1,9 @@
 import { compareByTimeAndId, compareKeys, type ReportSource, type TimeSpan } from '@lidmark/domain';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { alias, type PgColumn } from 'drizzle-orm/pg-core';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { alias, type PgColumn, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
 import { batches, batchEvents, items } from '../database/schema';
-import { readKeysetPages, type PageClauses } from './keysetPages';
+import { isInSpan, readKeysetPages, type PageClauses } from './keysetPages';
 
 const parents = alias(batches, 'parents');
 
@@ -75,42 +75,72 @@ function selectDiscards(
     .limit(limit);
 }
 
+const PRINT_ATTRIBUTE_FIELDS = {
+  correctedAllergens: batchEvents.correctedAllergens,
+  reprintCount: batches.reprintCount,
+  stage: batches.stage,
+  isExpiryOverridden: batches.isExpiryOverridden,
+  parentReprintCount: parents.reprintCount,
+  isCustomItem: items.custom,
+  // Most prints are their batch's first event, which needs no lookup.
+  isFirstPrint: sql<boolean>`${batchEvents.position} = 0 or not exists (
+    select from ${batchEvents} earlier
+    where earlier.batch_id = ${batchEvents.batchId} and earlier.type = 'printed'
+      and earlier.position < ${batchEvents.position})`,
+};
+
+function joinPrintTables<Query extends PgSelect>(query: Query) {
+  return query
+    .innerJoin(batches, eq(batches.id, batchEvents.batchId))
+    .innerJoin(items, eq(items.id, batches.itemId))
+    .leftJoin(parents, eq(parents.id, batches.parentId));
+}
+
 function selectPrints(database: Database, siteId: string, { where, orderBy, limit }: PageClauses) {
-  return database
+  const query = database
     .select({
       ...BATCH_FIELDS,
       ...EVENT_FIELDS,
+      ...PRINT_ATTRIBUTE_FIELDS,
       copies: batchEvents.copies,
-      correctedAllergens: batchEvents.correctedAllergens,
       allergensSnapshot: batches.allergensSnapshot,
       quantity: batches.quantity,
       preparedAt: batches.preparedAt,
       firstPreparedAt: batches.firstPreparedAt,
-      reprintCount: batches.reprintCount,
-      stage: batches.stage,
-      isExpiryOverridden: batches.isExpiryOverridden,
       discardReason: batches.discardReason,
-      parentReprintCount: parents.reprintCount,
-      isCustomItem: items.custom,
-      // Most prints are their batch's first event, which needs no lookup.
-      isFirstPrint: sql<boolean>`${batchEvents.position} = 0 or not exists (
-        select from ${batchEvents} earlier
-        where earlier.batch_id = ${batchEvents.batchId} and earlier.type = 'printed'
-          and earlier.position < ${batchEvents.position})`,
     })
     .from(batchEvents)
-    .innerJoin(batches, eq(batches.id, batchEvents.batchId))
-    .innerJoin(items, eq(items.id, batches.itemId))
-    .leftJoin(parents, eq(parents.id, batches.parentId))
     .where(and(isSiteEvent(siteId, 'printed'), where))
     .orderBy(...orderBy)
     .limit(limit);
+  return joinPrintTables(query.$dynamic());
+}
+
+function selectPrintGroups(
+  database: Database,
+  siteId: string,
+  span: TimeSpan,
+  periodStarts: number[],
+) {
+  const thresholds = periodStarts.map((instant) => new Date(instant).toISOString());
+  const periodIndex = sql`width_bucket(${batchEvents.at}, ${sql.param(thresholds)}::timestamptz[])`;
+  const query = database
+    .select({
+      ...PRINT_ATTRIBUTE_FIELDS,
+      at: sql`min(${batchEvents.at})`.mapWith(batchEvents.at),
+      printCount: count(),
+      labelCount: sql`coalesce(sum(${batchEvents.copies}), 0)`.mapWith(Number),
+    })
+    .from(batchEvents)
+    .where(and(isSiteEvent(siteId, 'printed'), isInSpan(batchEvents.at, span)))
+    .groupBy(periodIndex, ...Object.values(PRINT_ATTRIBUTE_FIELDS));
+  return joinPrintTables(query.$dynamic());
 }
 
 export function createBatchSource(
   database: Database,
   siteId: string,
-): Pick<ReportSource, 'readDiscards' | 'readOpenBatches' | 'readPrints'> {
+): Pick<ReportSource, 'readDiscards' | 'readOpenBatches' | 'readPrints' | 'readPrintGroups'> {
   return {
     readDiscards: (span) =>
       readEventPages(span, async (clauses) => {
@@ -136,6 +166,9 @@ export function createBatchSource(
 
     readPrints: (span) =>
       readEventPages(span, (clauses) => selectPrints(database, siteId, clauses)),
+
+    readPrintGroups: (span, periodStarts) =>
+      selectPrintGroups(database, siteId, span, periodStarts),
   };
 }
 
