@@ -82,8 +82,10 @@ export class PdfTable {
   }
 
   private drawHeader(): void {
-    const { document, contentWidth, y } = this.writer;
-    document.roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 5).fill(PDF_COLORS.ink);
+    const { contentWidth, y } = this.writer;
+    this.writer.drawShape((document) =>
+      document.roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 5).fill(PDF_COLORS.ink),
+    );
     this.drawCellText(
       this.columns.map(({ heading }) => [{ text: heading, style: 'strong', color: 'paper' }]),
     );
@@ -95,9 +97,13 @@ export class PdfTable {
   }
 
   private drawCells(cellLines: PdfText[][], fill: PdfColor | undefined): void {
-    const { document, contentWidth, y } = this.writer;
+    const { contentWidth, y } = this.writer;
     const height = getRowHeight(cellLines);
-    if (fill) document.rect(PAGE_MARGIN, y, contentWidth, height).fill(PDF_COLORS[fill]);
+    if (fill) {
+      this.writer.drawShape((document) =>
+        document.rect(PAGE_MARGIN, y, contentWidth, height).fill(PDF_COLORS[fill]),
+      );
+    }
     this.drawCellText(cellLines);
     this.writer.y += height;
     this.writer.drawRule(this.writer.y);

@@ -4,7 +4,7 @@ import { formatCount, formatSiteTime, type Organization, type Site } from '@lidm
 import PDFDocument from 'pdfkit';
 import { drawMark } from './drawMark';
 import { PDF_FONTS, toPrintableText } from './pdfFonts';
-import { PDF_COLORS, PDF_TEXT_STYLES, type PdfText } from './pdfTheme';
+import { PDF_COLORS, PDF_TEXT_STYLES, type PdfColor, type PdfText } from './pdfTheme';
 import { wrapText } from './wrapText';
 
 export const PAGE_MARGIN = 36;
@@ -12,6 +12,7 @@ const CONTENT_TOP = 72;
 const FOOTER_HEIGHT = 58;
 const MARK_SIZE = 22;
 const PAGE_NUMBER_WIDTH = 60;
+const MAX_CACHED_TEXT_COUNT = 2000;
 
 export interface Letterhead {
   organization: Pick<Organization, 'name' | 'licenceNumber'>;
@@ -39,8 +40,8 @@ export function getTotalHeight(lines: PdfText[]): number {
  * pdfkit keeps the layout of every distinct word until the document ends, about 3 KB each. It
  * does not keep that of text with a `features` option.
  */
-function getLayoutOptions({ isUnique }: PdfText): PDFKit.Mixins.TextOptions {
-  return isUnique ? { features: [] } : {};
+function getTextOptions({ isUnique }: PdfText): PDFKit.Mixins.TextOptions {
+  return { features: isUnique ? [] : undefined, lineBreak: false, baseline: 'alphabetic' };
 }
 
 /** An A4 document that is drawn from top to bottom. It holds only its current page in memory. */
@@ -49,6 +50,10 @@ export class PdfWriter {
   /** The top of the free space on the current page. */
   y = CONTENT_TOP;
   private pageCount = 0;
+  /** The fill colour of the current page's graphics state. */
+  private textColor: PdfColor | null = null;
+  /** Most cells of a long table repeat an earlier one. */
+  private readonly wrappedLinesCache = new Map<string, PdfText[]>();
 
   constructor(readonly options: PdfOptions) {
     const { title, subtitle, layout, letterhead } = options;
@@ -79,7 +84,8 @@ export class PdfWriter {
   }
 
   addPage(): void {
-    this.document.addPage();
+    this.document.addPage().lineWidth(0.5).strokeColor(PDF_COLORS.divider);
+    this.textColor = null;
     this.pageCount += 1;
     this.drawPageFrame();
     this.y = CONTENT_TOP;
@@ -92,14 +98,20 @@ export class PdfWriter {
 
   /** Returns printable lines that fit `width`, for `drawLines`. */
   wrapLines(texts: PdfText[], width: number): PdfText[] {
-    return texts.flatMap((text) => {
-      const { font, size } = PDF_TEXT_STYLES[text.style ?? 'body'];
-      this.document.font(font).fontSize(size);
-      const lines = wrapText(toPrintableText(text.text, font), width, (line) =>
-        this.document.widthOfString(line, getLayoutOptions(text)),
-      );
-      return lines.map((line) => ({ ...text, text: line }));
-    });
+    const lines: PdfText[] = [];
+    for (const text of texts) {
+      if (text.text !== '') lines.push(...this.getWrappedLines(text, width));
+    }
+    return lines;
+  }
+
+  /** Runs `draw` and restores the graphics state, which text and rules do not set again. */
+  drawShape(draw: (document: PDFKit.PDFDocument) => void): void {
+    const { textColor } = this;
+    this.document.save();
+    draw(this.document);
+    this.document.restore();
+    this.textColor = textColor;
   }
 
   /** With alignment `right`, `x` is the right edge. */
@@ -108,14 +120,13 @@ export class PdfWriter {
     for (const line of lines) {
       const { text, style = 'body', color = 'ink' } = line;
       const { font, size, lineHeight } = PDF_TEXT_STYLES[style];
-      this.document.font(font).fontSize(size).fillColor(PDF_COLORS[color]);
-      const left = alignment === 'left' ? x : x - this.document.widthOfString(text);
+      this.document.font(font).fontSize(size);
+      if (color !== this.textColor) this.document.fillColor(PDF_COLORS[color]);
+      this.textColor = color;
+      const options = getTextOptions(line);
+      const left = alignment === 'left' ? x : x - this.document.widthOfString(text, options);
       const baselineY = lineTop + lineHeight * 0.75;
-      this.document.text(text, left, baselineY, {
-        ...getLayoutOptions(line),
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
+      this.document.text(text, left, baselineY, options);
       lineTop += lineHeight;
     }
   }
@@ -129,10 +140,9 @@ export class PdfWriter {
 
   drawRule(y: number): void {
     this.document
-      .lineWidth(0.5)
       .moveTo(PAGE_MARGIN, y)
       .lineTo(PAGE_MARGIN + this.contentWidth, y)
-      .stroke(PDF_COLORS.divider);
+      .stroke();
   }
 
   /** Pages are sent as they fill, so the total appears only here. It shows that none is missing. */
@@ -149,6 +159,22 @@ export class PdfWriter {
       this.drawLines([{ text: 'Last page', style: 'caption' }], right, top, 'right');
     }
     this.document.end();
+  }
+
+  private getWrappedLines(source: PdfText, width: number): PdfText[] {
+    const { style = 'body', color, isUnique } = source;
+    const key = `${width} ${style} ${color} ${source.text}`;
+    const cachedLines = this.wrappedLinesCache.get(key);
+    if (cachedLines) return cachedLines;
+
+    const { font, size } = PDF_TEXT_STYLES[style];
+    this.document.font(font).fontSize(size);
+    const lines = wrapText(toPrintableText(source.text, font), width, (line) =>
+      this.document.widthOfString(line, getTextOptions(source)),
+    ).map((text) => ({ text, style, color, isUnique }));
+    if (this.wrappedLinesCache.size === MAX_CACHED_TEXT_COUNT) this.wrappedLinesCache.clear();
+    if (!isUnique) this.wrappedLinesCache.set(key, lines);
+    return lines;
   }
 
   private get footerTop(): number {
@@ -173,7 +199,7 @@ export class PdfWriter {
     this.drawRule(footerTop - 5);
     this.drawLines(footerLines, PAGE_MARGIN, footerTop);
     this.drawLines(
-      [{ text: `Page ${this.pageCount}`, style: 'caption' }],
+      [{ text: `Page ${this.pageCount}`, style: 'caption', isUnique: true }],
       right,
       footerTop,
       'right',
@@ -197,8 +223,9 @@ export function createPdfStream(
     const steps = drawContent(writer);
     while (!(await steps.next()).done) {
       const chunk: unknown = writer.document.read();
-      if (chunk) yield chunk;
-      await setImmediate(); // Drawing is synchronous, so other requests run between steps.
+      if (!chunk) continue;
+      yield chunk;
+      await setImmediate(); // Drawing is synchronous, so other requests run between pages.
     }
     writer.finishDocument();
     yield* writer.document;

@@ -16,10 +16,12 @@ const FIGURE_COLORS = {
 } as const;
 
 function drawCard(writer: PdfWriter, x: number, width: number, height: number, fill: string) {
-  writer.document
-    .lineWidth(1)
-    .roundedRect(x, writer.y, width, height, CARD_RADIUS)
-    .fillAndStroke(fill, PDF_COLORS.ink);
+  writer.drawShape((document) =>
+    document
+      .lineWidth(1)
+      .roundedRect(x, writer.y, width, height, CARD_RADIUS)
+      .fillAndStroke(fill, PDF_COLORS.ink),
+  );
 }
 
 /** Draws the document's title and a card that identifies the business. */

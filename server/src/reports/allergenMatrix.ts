@@ -40,18 +40,21 @@ function getColumnLeft(writer: PdfWriter, allergenIndex: number): number {
 /** Includes the legend, because a single page may be pinned up or handed to a guest. */
 function drawHeader(writer: PdfWriter): void {
   writer.drawParagraph([{ text: LEGEND_TEXT }], 10);
-  const { document, contentWidth, y } = writer;
+  const { contentWidth, y } = writer;
   const bottom = y + HEADER_HEIGHT - PADDING;
-  document
-    .lineWidth(1)
-    .roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 8)
-    .fillAndStroke(PDF_COLORS.muted, PDF_COLORS.ink);
+  writer.drawShape((document) =>
+    document
+      .lineWidth(1)
+      .roundedRect(PAGE_MARGIN, y, contentWidth, HEADER_HEIGHT, 8)
+      .fillAndStroke(PDF_COLORS.muted, PDF_COLORS.ink),
+  );
   writer.drawLines([{ text: 'Item', style: 'strong' }], PAGE_MARGIN + PADDING, bottom - 12);
   ALLERGENS.forEach((allergen, index) => {
     const centerX = getColumnLeft(writer, index) + ALLERGEN_COLUMN_WIDTH / 2;
-    document.save().translate(centerX, bottom).rotate(-90);
-    writer.drawLines([{ text: ALLERGEN_NAMES[allergen].name, style: 'strong' }], 0, -6);
-    document.restore();
+    writer.drawShape((document) => {
+      document.translate(centerX, bottom).rotate(-90);
+      writer.drawLines([{ text: ALLERGEN_NAMES[allergen].name, style: 'strong' }], 0, -6);
+    });
   });
   writer.y += HEADER_HEIGHT + 2;
 }
@@ -82,14 +85,18 @@ function drawItem(writer: PdfWriter, { name, category, allergens }: MatrixItem):
     writer.addPage();
     drawHeader(writer);
   }
-  const { document, y } = writer;
+  const { y } = writer;
   ALLERGENS.forEach((allergen, index) => {
     const left = getColumnLeft(writer, index);
     if (index % 2 === 0) {
-      document.rect(left, y + 1, ALLERGEN_COLUMN_WIDTH, height - 2).fill(PDF_COLORS.cream);
+      writer.drawShape((document) =>
+        document.rect(left, y + 1, ALLERGEN_COLUMN_WIDTH, height - 2).fill(PDF_COLORS.cream),
+      );
     }
     if (allergens.includes(allergen)) {
-      drawContainsDot(document, left + ALLERGEN_COLUMN_WIDTH / 2, y + height / 2);
+      writer.drawShape((document) =>
+        drawContainsDot(document, left + ALLERGEN_COLUMN_WIDTH / 2, y + height / 2),
+      );
     }
   });
   writer.drawLines(lines, PAGE_MARGIN + PADDING, y + PADDING / 2);
