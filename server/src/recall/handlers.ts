@@ -34,6 +34,10 @@ function buildMatchCondition(
   return inArray(batches.itemId, itemIds);
 }
 
+function buildStateCondition({ state }: RecallQuery): SQL {
+  return state === 'open' ? isNull(batches.closedAt) : isNotNull(batches.closedAt);
+}
+
 function buildCursorCondition({ beforeCreatedAt, beforeId }: RecallQuery): SQL | undefined {
   if (beforeCreatedAt === undefined || beforeId === undefined) return undefined;
   return and(
@@ -43,13 +47,13 @@ function buildCursorCondition({ beforeCreatedAt, beforeId }: RecallQuery): SQL |
 }
 
 /**
- * Selects one page of matches among the organization's newest closed batches. A common term fills
- * the page from these, where a search index would first fetch its matches from all of history.
+ * Selects one page of matches among the organization's newest batches in `query.state`. A common
+ * term fills the page from these, where a search index would fetch its matches from all of history.
  */
 function buildRecentCondition(query: RecallQuery, context: UserContext, isMatch: SQL | undefined) {
   const isCandidate = and(
     eq(batches.orgId, context.user.orgId),
-    isNotNull(batches.closedAt),
+    buildStateCondition(query),
     buildCursorCondition(query),
   );
   const order = sql.join(NEWEST_FIRST, sql`, `);
@@ -65,12 +69,9 @@ async function readMatches(query: RecallQuery, context: UserContext): Promise<Ba
   const readPage = (where: SQL | undefined) =>
     readRows(context.database, 'batches', { where, orderBy: NEWEST_FIRST, limit: MATCH_LIMIT });
 
-  if (query.state === 'closed') {
-    const recentMatches = await readPage(buildRecentCondition(query, context, isMatch));
-    if (recentMatches.length === MATCH_LIMIT) return recentMatches;
-  }
-  const hasState = query.state === 'open' ? isNull(batches.closedAt) : isNotNull(batches.closedAt);
-  return readPage(and(isMatch, hasState, buildCursorCondition(query)));
+  const recentMatches = await readPage(buildRecentCondition(query, context, isMatch));
+  if (recentMatches.length === MATCH_LIMIT) return recentMatches;
+  return readPage(and(isMatch, buildStateCondition(query), buildCursorCondition(query)));
 }
 
 export const recallHandlers: RouteHandlers<typeof recallRoutes> = {

@@ -87,6 +87,9 @@ export const batches = pgTable(
     index('batches_closed_recall_index')
       .on(table.orgId, table.createdAt, table.id)
       .where(sql`${table.closedAt} is not null`),
+    index('batches_open_recall_index')
+      .on(table.orgId, table.createdAt, table.id)
+      .where(sql`${table.closedAt} is null`),
     index('batches_parent_index')
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
