@@ -82,6 +82,7 @@ CREATE TABLE "batches" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"parent_id" uuid,
+	"root_id" uuid,
 	"first_prepared_at" timestamp with time zone NOT NULL,
 	"reprint_count" integer NOT NULL,
 	"stage" text,
@@ -281,7 +282,9 @@ CREATE TABLE "site_settings" (
 	"updated_at" timestamp with time zone NOT NULL,
 	"dating_mode" text NOT NULL,
 	"cooling_rule" text NOT NULL,
+	"previous_cooling_rule" jsonb,
 	"working_day_end" text NOT NULL,
+	"earlier_day_ends" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"closed_dates" date[] NOT NULL,
 	CONSTRAINT "site_settings_id_check" CHECK ("site_settings"."id" = "site_settings"."site_id"),
 	CONSTRAINT "site_settings_dating_mode_check" CHECK ("site_settings"."dating_mode" = any('{elapsed,dayCount}'::text[])),
@@ -362,9 +365,12 @@ CREATE INDEX "batches_pull_index" ON "batches" USING btree ("site_id","version")
 CREATE UNIQUE INDEX "batches_label_code_unique" ON "batches" USING btree ("org_id","label_code");--> statement-breakpoint
 CREATE INDEX "batches_item_index" ON "batches" USING btree ("item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "batches_created_index" ON "batches" USING btree ("site_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "batches_updated_index" ON "batches" USING btree ("site_id","updated_at");--> statement-breakpoint
+CREATE INDEX "batches_open_pull_index" ON "batches" USING btree ("site_id","version") WHERE "batches"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "batches_closed_index" ON "batches" USING btree ("site_id","updated_at") WHERE "batches"."closed_at" is not null;--> statement-breakpoint
+CREATE INDEX "batches_closed_recall_index" ON "batches" USING btree ("org_id","created_at","id") WHERE "batches"."closed_at" is not null;--> statement-breakpoint
+CREATE INDEX "batches_open_recall_index" ON "batches" USING btree ("org_id","created_at","id") WHERE "batches"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "batches_parent_index" ON "batches" USING btree ("parent_id") WHERE "batches"."parent_id" is not null;--> statement-breakpoint
-CREATE INDEX "batches_open_index" ON "batches" USING btree ("site_id","expires_at") WHERE "batches"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "batches_open_index" ON "batches" USING btree ("site_id","expires_at","item_id") WHERE "batches"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "batches_open_item_index" ON "batches" USING btree ("item_id") WHERE "batches"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "batches_sweep_index" ON "batches" USING btree ("org_id","expires_at") WHERE "batches"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "batches_supplier_code_index" ON "batches" USING gin ("supplier_code_key" gin_trgm_ops) WHERE "batches"."supplier_code_key" is not null;--> statement-breakpoint
@@ -374,6 +380,7 @@ CREATE INDEX "items_name_index" ON "items" USING gin ("name_key" gin_trgm_ops);-
 CREATE INDEX "prep_runs_pull_index" ON "prep_runs" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "cooling_logs_pull_index" ON "cooling_logs" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "cooling_logs_time_index" ON "cooling_logs" USING btree ("site_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "cooling_logs_batch_index" ON "cooling_logs" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "photos_uploaded_index" ON "photos" USING btree ("uploaded_at");--> statement-breakpoint
 CREATE INDEX "records_pull_index" ON "records" USING btree ("site_id","version");--> statement-breakpoint
 CREATE INDEX "records_time_index" ON "records" USING btree ("site_id","at","id");--> statement-breakpoint

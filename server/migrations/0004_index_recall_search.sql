@@ -1,1 +1,0 @@
-CREATE INDEX "batches_closed_recall_index" ON "batches" USING btree ("org_id","created_at","id") WHERE "batches"."closed_at" is not null;
