@@ -1,6 +1,6 @@
 import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
-import { canConvertUnit, memoizeByIdentity, selectFirst, type Unit } from '../common';
+import { canConvertUnit, memoizeByIdentity, type Unit } from '../common';
 import type { CatalogItem, ItemFields } from './schema';
 
 export interface PrintAmount {
@@ -34,15 +34,19 @@ const findLastBatch = memoizeByIdentity(({ openBatches, closedBatches }: BatchGr
   return lastBatch;
 });
 
-/** The newest prepared batch of each item, by item id. Memoized on the identity of `batches`. */
+/** The newest prepared batch of each item, by item id. */
+type LastBatches = Pick<ReadonlyMap<string, Batch>, 'get'>;
+
+/** Memoized on the identity of `batches`. An item's batches are searched only when it is read. */
 export const getLastBatches = memoizeByIdentity(
-  (batches: ReadonlyMap<string, Batch>): ReadonlyMap<string, Batch> => {
-    const lastBatches = new Map<string, Batch>();
-    groupBatchesByItem(batches).forEach((group, itemId) => {
-      const lastBatch = findLastBatch(group);
-      if (lastBatch) lastBatches.set(itemId, lastBatch);
-    });
-    return lastBatches;
+  (batches: ReadonlyMap<string, Batch>): LastBatches => {
+    const groupsByItemId = groupBatchesByItem(batches);
+    return {
+      get(itemId) {
+        const group = groupsByItemId.get(itemId);
+        return (group && findLastBatch(group)) ?? undefined;
+      },
+    };
   },
 );
 
@@ -57,24 +61,29 @@ export function getUsualAmount(
   return { quantity: DEFAULT_QUANTITIES[item.unit], unit: item.unit, copies: 1 };
 }
 
+/** Memoized on both arguments, neither of which a mutation changes. */
+const getPrintTimeSorter = memoizeByIdentity((lastBatches: LastBatches) =>
+  memoizeByIdentity((items: readonly CatalogItem[]) =>
+    items
+      .map((item) => ({ item, printedAt: lastBatches.get(item.id)?.createdAt ?? 0 }))
+      .sort((left, right) => right.printedAt - left.printedAt),
+  ),
+);
+
 /**
  * Lists the newest few of `items` that can be printed again with their last amount. They are
  * ordered by `earlierBatches`, a snapshot of `lastBatches`, so that a print moves no row.
  */
 export function listRecentItems(
   items: readonly CatalogItem[],
-  lastBatches: ReadonlyMap<string, Batch>,
-  earlierBatches: ReadonlyMap<string, Batch>,
+  lastBatches: LastBatches,
+  earlierBatches: LastBatches,
 ): CatalogItem[] {
-  const candidates: { item: CatalogItem; printedAt: number }[] = [];
-  items.forEach((item) => {
+  const recentItems: CatalogItem[] = [];
+  for (const { item } of getPrintTimeSorter(earlierBatches)(items)) {
     const lastBatch = lastBatches.get(item.id);
-    if (!lastBatch || !canConvertUnit(lastBatch.unit, item.unit)) return;
-    candidates.push({ item, printedAt: earlierBatches.get(item.id)?.createdAt ?? 0 });
-  });
-  return selectFirst(
-    candidates,
-    RECENT_ITEM_COUNT,
-    (left, right) => right.printedAt - left.printedAt,
-  ).map(({ item }) => item);
+    if (lastBatch && canConvertUnit(lastBatch.unit, item.unit)) recentItems.push(item);
+    if (recentItems.length === RECENT_ITEM_COUNT) break;
+  }
+  return recentItems;
 }

@@ -7,26 +7,21 @@ export interface QueuedChange {
   printEntries: QueueEntry[];
 }
 
-function getCreatedBatchId({ mutation }: QueueEntry): string | undefined {
-  return 'labelCode' in mutation.payload ? mutation.payload.batchId : undefined;
-}
-
 export function groupEntries(entries: readonly QueueEntry[]): QueuedChange[] {
   const changes: QueuedChange[] = [];
   const creationsByBatchId = new Map<string, QueuedChange>();
-  for (const entry of entries) {
+  entries.forEach((entry) => {
     const { mutation, author } = entry;
     const creation =
       mutation.type === 'batch.recordPrint' && creationsByBatchId.get(mutation.payload.batchId);
     if (creation && creation.entry.author.id === author.id) {
       creation.printEntries.push(entry);
-      continue;
+      return;
     }
     const change: QueuedChange = { entry, printEntries: [] };
     changes.push(change);
-    const batchId = getCreatedBatchId(entry);
-    if (batchId) creationsByBatchId.set(batchId, change);
-  }
+    if ('labelCode' in mutation.payload) creationsByBatchId.set(mutation.payload.batchId, change);
+  });
   return changes;
 }
 

@@ -29,10 +29,15 @@ export function partitionPendingEntries(
   entries: readonly QueueEntry[],
   senderIds: ReadonlySet<string>,
 ): { sendable: QueueEntry[]; held: QueueEntry[] } {
+  const pendingEntries = entries.filter(isPending);
+  if (pendingEntries.every((entry) => senderIds.has(entry.author.id))) {
+    return { sendable: pendingEntries, held: [] };
+  }
+
   const heldRowKeys = new Set<string>();
   const sendable: QueueEntry[] = [];
   const held: QueueEntry[] = [];
-  for (const entry of entries.filter(isPending)) {
+  for (const entry of pendingEntries) {
     const needsHeldRow =
       heldRowKeys.size > 0 &&
       listRequiredRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
