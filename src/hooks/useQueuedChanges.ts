@@ -26,6 +26,7 @@ export function getAuthorId(change: PendingChange): string {
 
 /** A photo is part of its record's change, and one of its own once the record has been sent. */
 function listSeparatePhotos(photos: readonly PendingPhoto[], entries: readonly QueueEntry[]) {
+  if (photos.length === 0) return [];
   const attachedPhotoIds = new Set(
     entries
       .filter(isPending)

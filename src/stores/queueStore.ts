@@ -28,11 +28,6 @@ export async function loadQueueStore(storage: KeyValueStorage): Promise<QueueSto
   let openChunk = { index: stored.nextChunkIndex, entryCount: 0 };
 
   return createStore((set, get) => {
-    async function saveChunk(chunkIndex: number, entries: readonly QueueEntry[]): Promise<void> {
-      await writeQueueChunk(storage, chunkIndex, entries);
-      set({ entries });
-    }
-
     return {
       entries: stored.entries,
       unreadableChunkCount: stored.unreadableChunkIndexes.length,
@@ -51,8 +46,12 @@ export async function loadQueueStore(storage: KeyValueStorage): Promise<QueueSto
           const newEntries = mutations.map((mutation): QueueEntry => {
             return { mutation, author, chunkIndex: openChunk.index, state: { status: 'pending' } };
           });
-          await saveChunk(openChunk.index, get().entries.concat(newEntries));
-          openChunk.entryCount += newEntries.length;
+          const entries = get().entries.concat(newEntries);
+          const entryCount = openChunk.entryCount + newEntries.length;
+          // The open chunk's entries are the last ones, so a long queue is not searched for them.
+          await writeQueueChunk(storage, openChunk.index, entries.slice(-entryCount));
+          openChunk.entryCount = entryCount;
+          set({ entries });
         }),
 
       updateEntries: (update) =>
@@ -69,7 +68,8 @@ export async function loadQueueStore(storage: KeyValueStorage): Promise<QueueSto
               if (state === undefined) return entry;
               return state === null ? [] : { ...entry, state };
             });
-            await saveChunk(chunkIndex, entries);
+            await writeQueueChunk(storage, chunkIndex, entries);
+            set({ entries });
           }
           return nextStates.size > 0;
         }),

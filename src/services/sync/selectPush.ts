@@ -5,7 +5,7 @@ import {
   type Mutation,
   type RowReference,
 } from '@lidmark/domain';
-import { isPending, isResend, type QueueEntry } from './queueEntry';
+import { isResend, type QueueEntry } from './queueEntry';
 
 // One UTF-16 code unit takes at most 3 bytes of UTF-8; the margin covers the envelope.
 const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.jsonBodyBytes / 3) - 1000;
@@ -29,26 +29,22 @@ export function partitionPendingEntries(
   entries: readonly QueueEntry[],
   senderIds: ReadonlySet<string>,
 ): { sendable: QueueEntry[]; held: QueueEntry[] } {
-  const pendingEntries = entries.filter(isPending);
-  if (pendingEntries.every((entry) => senderIds.has(entry.author.id))) {
-    return { sendable: pendingEntries, held: [] };
-  }
-
   const heldRowKeys = new Set<string>();
   const sendable: QueueEntry[] = [];
   const held: QueueEntry[] = [];
-  for (const entry of pendingEntries) {
+  entries.forEach((entry) => {
+    if (entry.state.status !== 'pending') return;
     const needsHeldRow =
-      heldRowKeys.size > 0 &&
+      held.length > 0 &&
       listRequiredRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
     if (senderIds.has(entry.author.id) && !needsHeldRow) {
       sendable.push(entry);
     } else {
       held.push(entry);
-      if (isResend(entry)) continue;
+      if (isResend(entry)) return;
       for (const row of listWrittenRows(entry.mutation)) heldRowKeys.add(toRowKey(row));
     }
-  }
+  });
   return { sendable, held };
 }
 
