@@ -3,6 +3,7 @@ import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'r
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { colors, radius, sizes, spacing } from '../../theme';
+import { ListCell } from './ListCell';
 import { SectionHeader } from './SectionHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -114,6 +115,7 @@ export function GroupedList<Item>({
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}

@@ -33,5 +33,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 10_000 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 10_000 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+  measureItemLayout: jest.fn(() => ({ x: 0, y: 0, width: 400, height: 100 })),
 }));
