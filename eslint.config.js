@@ -92,6 +92,10 @@ module.exports = defineConfig(
           selector: 'Literal[value=/^(white|black)$/]',
           message: 'Use a colour token from src/theme.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|(use|start)Transition)$/]',
+          message: 'FlashList mutates its layout during render and crashes if React interrupts it.',
+        },
       ],
     },
   },

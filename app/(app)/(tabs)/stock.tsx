@@ -1,6 +1,6 @@
 import { filterStock, searchStock } from '@lidmark/domain';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ItemPane } from '../../../src/components/stock/ItemPane';
 import { renderStockFooter } from '../../../src/components/stock/renderStockFooter';
 import { listFilterOptions } from '../../../src/components/stock/stockFilterText';
@@ -25,9 +25,11 @@ export default function StockScreen() {
   const summary = useStockSummary();
   const isWide = useIsWideLayout();
   const { view, updateView } = useStockView();
-  const query = useDeferredValue(view.query);
   const filteredStocks = useMemo(() => filterStock(summary, view.filter), [summary, view.filter]);
-  const stocks = useMemo(() => searchStock(filteredStocks, query), [filteredStocks, query]);
+  const stocks = useMemo(
+    () => searchStock(filteredStocks, view.query),
+    [filteredStocks, view.query],
+  );
   const [chosenItemId, setChosenItemId] = useState<string>();
   const selectedItem = isWide
     ? (stocks.find(({ item }) => item.id === chosenItemId) ?? stocks[0])?.item

@@ -5,7 +5,7 @@ import {
   LIMITS,
   type PurchaseEntry,
 } from '@lidmark/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { usePurchaseHistory, type PurchaseHistory } from '../../hooks/usePurchaseHistory';
@@ -70,7 +70,7 @@ export function PurchaseHistoryList() {
   const site = useSite();
   const { syncNow } = useAppRuntime();
   const [query, setQuery] = useState('');
-  const search = useDeferredValue(query.trim().slice(0, LIMITS.nameLength));
+  const search = query.trim().slice(0, LIMITS.nameLength);
   const history = usePurchaseHistory(search);
   const { months, loadedSince, isComplete } = history;
 
