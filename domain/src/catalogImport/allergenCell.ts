@@ -37,8 +37,24 @@ export function isAllergenWord(text: string): boolean {
   return ALLERGEN_BY_WORD.has(key) || NUT_KEYS.includes(key) || SHELLFISH_KEYS.includes(key);
 }
 
+export function lookUpAllergen(word: string): Allergen | undefined {
+  return ALLERGEN_BY_WORD.get(toWordKey(word));
+}
+
+export function isNoAllergensText(text: string): boolean {
+  return NO_ALLERGEN_KEYS.includes(toWordKey(text));
+}
+
+/** Returns the entries of a list such as `Contains milk, eggs and tree nuts`, in lower case. */
+export function splitAllergenList(text: string): string[] {
+  return toSearchKey(text)
+    .split(SEPARATOR)
+    .map((word) => word.replace(LEADING_VERB, ''))
+    .filter((word) => toWordKey(word) !== '');
+}
+
 function isSpecificNutWord(word: string): boolean {
-  const allergen = ALLERGEN_BY_WORD.get(toWordKey(word));
+  const allergen = lookUpAllergen(word);
   return allergen === 'treeNuts' || allergen === 'peanuts';
 }
 
@@ -61,7 +77,7 @@ function parseAllergenWord(word: string, cellWords: readonly string[]): Allergen
 
 /** Never guesses: blank, uncertain, negated and unknown text all throw `CellError`. */
 export function parseAllergenCell(text: string): Allergen[] {
-  if (NO_ALLERGEN_KEYS.includes(toWordKey(text))) return [];
+  if (isNoAllergensText(text)) return [];
   const searchKey = toSearchKey(text);
   if (UNCERTAINTY.test(searchKey)) {
     throw new CellError(
@@ -73,10 +89,7 @@ export function parseAllergenCell(text: string): Allergen[] {
       `${quoteText(text)} says what is left out. List only the allergens in it, or write “none”.`,
     );
   }
-  const words = searchKey
-    .split(SEPARATOR)
-    .map((word) => word.replace(LEADING_VERB, ''))
-    .filter((word) => toWordKey(word) !== '');
+  const words = splitAllergenList(text);
   if (words.length === 0 || toWordKey(text) === 'n/a') {
     throw new CellError('No allergens are given. List them, or write “none”.');
   }

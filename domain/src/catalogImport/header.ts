@@ -55,7 +55,8 @@ const COLUMN_BY_HEADING = createVocabulary<Column>({
 /** As in `Life in days`, `Allergen(s)`, `Allergens (14)` and `Name (required)`. */
 const IGNORED_HEADING_WORDS = ['in', 's', '14', 'required', 'optional'];
 
-const ALLERGEN_HEADING = /allerg|may.?contain|traces/i;
+const ALLERGEN_HEADING = /allerg|may.?contain|\bcontains\b|traces/i;
+const YES_OR_NO = /\by(es)? ?\/ ?no?\b/i;
 
 export interface HeaderCell {
   text: string;
@@ -91,14 +92,18 @@ export function countKnownColumns(header: readonly HeaderCell[]): number {
   return new Set(header.flatMap(({ column }) => column ?? [])).size;
 }
 
+/** True for `May contain`, `Sesame` and `Gluten (Y/N)`, and false for `Gluten free`. */
+function isAllergenHeading(text: string): boolean {
+  const words = splitHeadingWords(text.replace(YES_OR_NO, ''));
+  return ALLERGEN_HEADING.test(text) || isAllergenWord(words.join(' '));
+}
+
 /** Returns why no row can be read under `header`, or `null`. */
 export function describeHeaderError(header: readonly HeaderCell[]): string | null {
   const listHeadings = (column: Column) =>
     header.filter((cell) => cell.column === column).map(({ text }) => quoteText(text));
 
-  const allergenCell = header.find(
-    ({ column, text }) => !column && (ALLERGEN_HEADING.test(text) || isAllergenWord(text)),
-  );
+  const allergenCell = header.find(({ column, text }) => !column && isAllergenHeading(text));
   if (allergenCell) {
     return `The column ${quoteText(allergenCell.text)} would be left off labels. Keep one allergen column, headed “Allergens”, that lists all that each label must show.`;
   }

@@ -31,6 +31,8 @@ const STORAGE_BY_WORD = createVocabulary<StorageType>({
 
 // U+FFFD marks bytes that did not decode, and a control character marks a wrong encoding.
 const UNREADABLE_CHARACTER = /[\uFFFD\p{Cc}]/u;
+// Accents as they read after Excel's Macintosh and MS-DOS formats, or after UTF-8 is encoded twice.
+const GARBLED_ACCENT = /\p{L}[‚ƒ‰ˆ‡¤]|\p{Ll}[ŠŽŸÕ]|Ã[¡-¿]|â€/u;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 
 interface Cell {
@@ -76,7 +78,7 @@ const CELL_PARSERS: { [Key in Column]: (cell: Cell) => ItemFields[Key] } = {
 };
 
 function parseCell(column: Column, cell: Cell): ItemFields[Column] {
-  if (UNREADABLE_CHARACTER.test(cell.text)) {
+  if (UNREADABLE_CHARACTER.test(cell.text) || GARBLED_ACCENT.test(cell.text)) {
     throw new CellError('A character can’t be read. Retype it, and save the file as “CSV UTF-8”.');
   }
   if (SPREADSHEET_ERROR.test(cell.text)) {
@@ -103,16 +105,20 @@ export function readCellText(
   return normalizeText(cells[header.findIndex((cell) => cell.column === column)] ?? '');
 }
 
-/** True when `column` is the only imported column that has text. */
-export function hasOnlyColumn(
+/** True when the name is the only imported column that has text. */
+function hasOnlyName(cells: readonly string[], header: readonly HeaderCell[]): boolean {
+  return header.every(
+    ({ column }, index) => !column || (column === 'name') === Boolean(cells[index]?.trim()),
+  );
+}
+
+/** A spreadsheet saves merged cells this way: one item, with an allergen on each of its rows. */
+export function isAllergenContinuation(
   cells: readonly string[],
   header: readonly HeaderCell[],
-  column: Column,
 ): boolean {
-  return header.every(
-    (heading, index) =>
-      !heading.column || (heading.column === column) === Boolean(cells[index]?.trim()),
-  );
+  const hasText = (column: Column) => readCellText(cells, header, column) !== '';
+  return !hasText('name') && !hasText('shelfLifeMinutes') && hasText('allergens');
 }
 
 /** Returns the row's item, or a message with one line for each of its faults. */
@@ -128,7 +134,7 @@ export function parseItemRow(
     };
   }
 
-  if (hasOnlyColumn(cells, header, 'name')) {
+  if (hasOnlyName(cells, header)) {
     return { message: 'Only the name is filled in. If it is a section heading, you can leave it.' };
   }
 

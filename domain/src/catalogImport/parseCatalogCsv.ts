@@ -1,19 +1,28 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../common';
+import { createOverflowCheck } from './allergenOverflow';
+import type { NumberFormat } from './amountCells';
 import { normalizeText, truncateText, unescapeFormula } from './cellText';
 import { countKnownColumns, describeHeaderError, parseHeaderCell, type HeaderCell } from './header';
-import { hasOnlyColumn, parseItemRow, readCellText } from './itemRow';
+import { isAllergenContinuation, parseItemRow, readCellText } from './itemRow';
 import type { CsvItem, RefusedRow } from './schema';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 200;
 const MIN_KNOWN_COLUMN_COUNT = 2;
+/** An item's row can hold two heading words by chance, such as `Ingredient` and `unit`. */
+const MIN_SECOND_HEADER_COLUMN_COUNT = 3;
+/** The start of a ZIP archive, which .xlsx, .ods and .numbers files are. */
+const WORKBOOK_SIGNATURE = 'PK\x03\x04';
 /** Excel hides this line, so it does not count as a row. */
 const DELIMITER_HINT = /^\uFEFF?"?sep=."?\n/i;
 
 const NO_HEADER_MESSAGE =
   'No row of column headings was found. Save the sheet as CSV, with the headings Name, Shelf life, Allergens, Storage and Unit.';
+
+const WORKBOOK_MESSAGE =
+  'It is a workbook, and renaming it doesn’t convert it. In your spreadsheet app, save or export it as CSV.';
 
 export interface CatalogFile {
   /** Set when no row can be read. `rowNumber` is where the fault is, or 1. */
@@ -27,6 +36,7 @@ interface HeaderLocation {
   delimiter: string;
   rowIndex: number;
   header: HeaderCell[];
+  format: NumberFormat;
 }
 
 interface FileRow {
@@ -53,7 +63,8 @@ function findHeader(text: string): HeaderLocation | undefined {
       preview: HEADER_SEARCH_ROW_COUNT,
     }).data.map((cells, rowIndex) => {
       const header = cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
-      return { delimiter, rowIndex, header, columnCount: countKnownColumns(header) };
+      const format = { isPointDecimal: delimiter === ',' };
+      return { delimiter, rowIndex, header, format, columnCount: countKnownColumns(header) };
     }),
   );
   return candidates
@@ -68,11 +79,18 @@ function refuseFile(rowNumber: number, message: string): CatalogFile {
 
 /** Rows can be empty, or repeat the header at the top of each printed page. */
 function isItemRow(cells: readonly string[], header: readonly HeaderCell[]): boolean {
-  const texts = cells.map(normalizeText);
-  return texts.some(Boolean) && !header.every(({ text }, index) => text === (texts[index] ?? ''));
+  const texts = cells.map((cell) => normalizeText(cell).toLowerCase());
+  const isHeader = header.every(({ text }, index) => text.toLowerCase() === (texts[index] ?? ''));
+  return texts.some(Boolean) && !isHeader;
 }
 
-function parseRows(rows: readonly FileRow[], { delimiter, header }: HeaderLocation): CatalogFile {
+function isSecondHeader({ cells }: FileRow): boolean {
+  const header = cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
+  return countKnownColumns(header) >= MIN_SECOND_HEADER_COLUMN_COUNT;
+}
+
+function parseRows(rows: readonly FileRow[], location: HeaderLocation): CatalogFile {
+  const { delimiter, header, rowIndex, format } = location;
   const namedRows = rows.map((row): NamedRow => {
     const name = unescapeFormula(readCellText(row.cells, header, 'name'));
     return { ...row, name, key: toItemKey(name) };
@@ -86,12 +104,12 @@ function parseRows(rows: readonly FileRow[], { delimiter, header }: HeaderLocati
 
   /** Returns a fault that involves another row, or `null`. */
   function describeRowConflict({ rowNumber, key }: NamedRow, nextRow: NamedRow | undefined) {
+    if (rowNumber <= rowIndex) return 'It is above the headings. Move the headings to the top.';
     const otherRowNumber = rowNumbersByKey.get(key)?.find((number) => number !== rowNumber);
     if (otherRowNumber !== undefined) {
       return `Row ${otherRowNumber} has the same name. Delete or rename one of them.`;
     }
-    // A spreadsheet saves merged cells this way: one item, with an allergen on each of its rows.
-    if (nextRow && hasOnlyColumn(nextRow.cells, header, 'allergens')) {
+    if (nextRow && isAllergenContinuation(nextRow.cells, header)) {
       return `Its allergens seem to continue on row ${nextRow.rowNumber}. Put them all in one cell.`;
     }
     return null;
@@ -101,10 +119,14 @@ function parseRows(rows: readonly FileRow[], { delimiter, header }: HeaderLocati
     .filter(({ column, text }) => !column && text !== '')
     .map(({ text }) => truncateText(text, LIMITS.nameLength));
   const file: CatalogFile = { fileError: null, ignoredColumns, rows: [], refusedRows: [] };
-  const format = { isPointDecimal: delimiter === ',' };
+  const describeOverflow = createOverflowCheck(
+    rows.map(({ cells }) => cells),
+    header,
+    delimiter,
+  );
   namedRows.forEach((row, index) => {
     const { rowNumber, cells, name } = row;
-    const message = describeRowConflict(row, namedRows[index + 1]);
+    const message = describeRowConflict(row, namedRows[index + 1]) ?? describeOverflow(cells);
     const result = message === null ? parseItemRow(cells, header, format) : { message };
     if ('item' in result) {
       file.rows.push({ rowNumber, item: result.item });
@@ -119,9 +141,10 @@ function parseRows(rows: readonly FileRow[], { delimiter, header }: HeaderLocati
 export function parseCatalogFile(fileText: string): CatalogFile {
   const text = fileText.replace(/\r\n?/g, '\n').replace(DELIMITER_HINT, '');
   if (text.trim() === '') return refuseFile(1, 'The file is empty.');
+  if (text.startsWith(WORKBOOK_SIGNATURE)) return refuseFile(1, WORKBOOK_MESSAGE);
   const location = findHeader(text);
   if (!location) return refuseFile(1, NO_HEADER_MESSAGE);
-  const { delimiter, rowIndex, header } = location;
+  const { delimiter, rowIndex, header, format } = location;
   const headerError = describeHeaderError(header);
   if (headerError) return refuseFile(rowIndex + 1, headerError);
 
@@ -133,8 +156,12 @@ export function parseCatalogFile(fileText: string): CatalogFile {
     return refuseFile(rowNumber, `Row ${rowNumber} has a stray quotation mark ("). Remove it.`);
   }
 
-  const rows = data.flatMap((cells, index) =>
-    index > rowIndex && isItemRow(cells, header) ? { rowNumber: index + 1, cells } : [],
+  const filledRows = data.flatMap((cells, index) =>
+    isItemRow(cells, header) ? { rowNumber: index + 1, cells } : [],
+  );
+  // A row above the header is a title, unless it reads as an item.
+  const rows = filledRows.filter(
+    ({ rowNumber, cells }) => rowNumber > rowIndex || 'item' in parseItemRow(cells, header, format),
   );
   const firstExcessRow = rows[LIMITS.catalogCsvRows];
   if (firstExcessRow) {
@@ -142,7 +169,18 @@ export function parseCatalogFile(fileText: string): CatalogFile {
     const message = `The file has more than ${limit} items. Split it into smaller files.`;
     return refuseFile(firstExcessRow.rowNumber, message);
   }
-  return parseRows(rows, location);
+
+  const file = parseRows(rows, location);
+  // A second table can give bare numbers another unit, so that 4 hours would be read as 4 days.
+  const itemRowNumbers = new Set(file.rows.map(({ rowNumber }) => rowNumber));
+  const secondHeader = filledRows.find(
+    (row) => !itemRowNumbers.has(row.rowNumber) && isSecondHeader(row),
+  );
+  if (secondHeader) {
+    const message = `Rows ${rowIndex + 1} and ${secondHeader.rowNumber} have different headings. Save each table as its own file.`;
+    return refuseFile(secondHeader.rowNumber, message);
+  }
+  return file;
 }
 
 /** Reads a catalog as people save it from a spreadsheet. A row gives an item or an error. */

@@ -38,6 +38,8 @@ describe('layout', () => {
     ['a title with commas', `Prep, sauces, 2027\n\n${`${HEADER}\n${ROW}`.replaceAll(',', ';')}`],
     ['empty rows', `${HEADER}\n\n,,,,\n${ROW}\n \n`],
     ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
+    ['a header repeated in capitals', `${HEADER}\n${ROW}\n${HEADER.toUpperCase()}`],
+    ['a dietary column', `${HEADER},Gluten free\n${ROW},Y`],
     ['row numbers without a heading', `,${HEADER}\n1,${ROW}`],
     ['an unknown column', `${HEADER},Notes\n${ROW},Use fresh garlic`],
     [
@@ -71,6 +73,21 @@ describe('layout', () => {
     ['a second allergen column', `${HEADER},May contain\n${ROW},nuts`, 1, '“May contain”'],
     ['a column for one allergen', `${HEADER},Sesame\n${ROW},Y`, 1, '“Sesame” would be left off'],
     ['a tick column for each allergen', 'Name,Unit,Nuts,Milk', 1, 'Keep one allergen column'],
+    ['a “Contains” column for one allergen', `${HEADER},Contains nuts?\n${ROW},Y`, 1, 'left off'],
+    ['a yes or no column for one allergen', `${HEADER},Gluten (Y/N)\n${ROW},Y`, 1, 'left off'],
+    ['the bytes of an .xlsx workbook', 'PK\x03\x04\x14\x00[Content_Types].xml', 1, 'workbook'],
+    [
+      'a second table whose heading has another unit',
+      `${HEADER.replace('life', 'life (days)')}\n${ROW}\n${HEADER.replace('life', 'life (h)')}`,
+      3,
+      'Rows 1 and 3 have different headings',
+    ],
+    [
+      'a second table with more columns',
+      `${HEADER}\n${ROW}\n\n${HEADER},Category`,
+      1,
+      'Rows 4 and 1 have different headings',
+    ],
     ['an unclosed quote', `${HEADER}\n${ROW}\n"Soup,1 day,none,dry,kg\n${ROW}`, 3, 'quotation'],
   ])('refuses a file with %s', (_description, text, rowNumber, cause) => {
     expect(parseCatalogCsv(text)).toEqual(buildRefusal(rowNumber, cause));
@@ -86,12 +103,19 @@ describe('layout', () => {
     expect(parseCatalogCsv(text)).toEqual(buildRefusal(2, '“mustard” has no column heading'));
   });
 
-  test('refuses an item whose allergens continue on the next row', () => {
-    const { errors } = parseCatalogCsv(`${HEADER}\n${ROW}\n,,mustard,,`);
-    expect(errors[0]).toMatchObject({
-      name: 'Aioli',
-      message: expect.stringContaining('continue on row 3'),
-    });
+  test.each([',,mustard,,', ',,mustard,chilled,kg'])(
+    'refuses an item whose allergens continue as %j',
+    (nextRow) => {
+      const { errors } = parseCatalogCsv(`${HEADER}\n${ROW}\n${nextRow}`);
+      expect(errors[0]).toMatchObject({
+        name: 'Aioli',
+        message: expect.stringContaining('continue on row 3'),
+      });
+    },
+  );
+
+  test('refuses an item that sorting moved above the header', () => {
+    expect(parseCatalogCsv(`${ROW}\n${HEADER}`)).toEqual(buildRefusal(1, 'above the headings'));
   });
 
   test('gives one cause for a row that has only a name', () => {
@@ -210,6 +234,9 @@ describe('low-stock threshold', () => {
 describe('name', () => {
   test.each([
     ['Cr\uFFFDme', 'can’t be read'],
+    ['CrÃ¨me', 'can’t be read'],
+    ['PurŽe', 'can’t be read'],
+    ['Pur‚e', 'can’t be read'],
     ['#REF!', 'shows the error'],
     ['x'.repeat(61), '60 characters or fewer'],
     ['', 'empty'],
