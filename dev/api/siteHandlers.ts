@@ -2,6 +2,7 @@ import {
   assertAdministrator,
   assertUniqueSiteName,
   copyCatalog,
+  joinUtcOffsets,
   type siteRoutes,
 } from '@lidmark/domain';
 import {
@@ -12,14 +13,14 @@ import {
 import { createSite, type SiteOptions } from './accountFactories';
 import type { FakeHandlers, UserContext } from './handlerTypes';
 
-function saveSite(
+function buildValidSite(
   { database, user, now }: UserContext,
   options: SiteOptions & { timezone: string },
 ) {
   assertTimezone(options.timezone);
   const site = createSite(options, now);
   assertUniqueSiteName(database.listAccessibleSites(user), site);
-  return database.saveSite(site);
+  return site;
 }
 
 export const siteHandlers: FakeHandlers<typeof siteRoutes> = {
@@ -34,7 +35,7 @@ export const siteHandlers: FakeHandlers<typeof siteRoutes> = {
     assertAdministrator(user);
     const source =
       catalogSourceSiteId === null ? null : database.requireSite(user, catalogSourceSiteId);
-    const site = saveSite(context, { ...fields, orgId: user.orgId });
+    const site = database.saveSite(buildValidSite(context, { ...fields, orgId: user.orgId }));
     const sourceItems = [...database.rows.items.values()].filter(
       ({ siteId }) => siteId === source?.id,
     );
@@ -43,9 +44,15 @@ export const siteHandlers: FakeHandlers<typeof siteRoutes> = {
   },
 
   updateSite(context, { params, body }) {
-    const { database, user } = context;
+    const { database, user, now } = context;
     assertAdministrator(user);
-    saveSite(context, { ...database.requireSite(user, params.siteId), ...body });
+    const previousSite = database.requireSite(user, params.siteId);
+    const site = buildValidSite(context, { ...previousSite, ...body });
+    const utcOffsets =
+      site.timezone === previousSite.timezone
+        ? previousSite.utcOffsets
+        : joinUtcOffsets(previousSite.utcOffsets, site.utcOffsets, now);
+    database.saveSite({ ...site, utcOffsets });
     return database.buildAccount(user);
   },
 

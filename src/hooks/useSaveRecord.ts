@@ -1,4 +1,5 @@
 import {
+  findCoolingLog,
   generateId,
   getLatestRevision,
   type CheckResult,
@@ -34,6 +35,7 @@ export function useSaveRecord() {
   const actor = useUser();
   const siteId = useSite().id;
   const schedules = useRows('schedules');
+  const coolingLogs = useRows('coolingLogs');
 
   function saveWithPhoto(
     photo: CapturedPhoto | null,
@@ -78,6 +80,7 @@ export function useSaveRecord() {
         correctsId: original.id,
         correctionReason,
         photoId: photoId ?? latest.photoId,
+        coolingLogId: findCoolingLog(coolingLogs.values(), original)?.id,
       },
     }));
   }

@@ -27,7 +27,7 @@ beforeEach(async () => {
   query = { siteId: organization.site.id, from: '2027-01-11', to: '2027-01-11' };
 });
 
-/** Pushes a log that starts at 75 °C and has one more reading. Returns the id of its record. */
+/** Pushes a log that starts at 75 °C and has one more reading. Returns the log's id. */
 async function pushCoolingLog(minuteCount: number, valueC: number, note = ''): Promise<string> {
   const logId = generateId();
   await admin.pushMutations(
@@ -42,7 +42,7 @@ async function pushCoolingLog(minuteCount: number, valueC: number, note = ''): P
       occurredAt: STARTED_AT + minuteCount * MINUTE_MS,
     },
   );
-  return getCoolingRecordId(logId);
+  return logId;
 }
 
 async function readPackText(): Promise<string> {
@@ -81,12 +81,13 @@ test('the pack lists a failed log among the fails, with its corrective action', 
 });
 
 test("the pack gives a corrected log its correction's result", async () => {
-  const correctsId = await pushCoolingLog(80, 5);
+  const coolingLogId = await pushCoolingLog(80, 5);
+  const subject = { coolingLogId, correctsId: getCoolingRecordId(coolingLogId) };
   const observation = { value: 50, result: 'pass', note: 'Reheated', photoId: null } as const;
 
   await admin.pushMutations({
     type: 'record.correct',
-    payload: { ...observation, recordId: generateId(), correctsId, correctionReason: 'Typo' },
+    payload: { ...observation, ...subject, recordId: generateId(), correctionReason: 'Typo' },
   });
 
   expect(await readPackText()).toMatch(/90 minutes Fail 75.0 °C .* corrected to 50.0 °C/);

@@ -1,3 +1,4 @@
+export * from './coolingRecord';
 export * from './mutations';
 export * from './rules';
 export * from './schema';

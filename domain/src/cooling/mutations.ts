@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { compareByTimeAndId } from '../batches/foldEvents';
 import {
   DAY_MS,
-  deriveId,
   DomainError,
   idSchema,
   nameSchema,
@@ -17,17 +16,13 @@ import {
   type HandlerContext,
 } from '../mutations/defineMutation';
 import { assertFailHasNote } from '../records/limits';
-import type { CheckResult, SafetyRecord } from '../records/schema';
-import { COOLING_RULES, type CoolingRule } from '../sites/schema';
+import { COOLING_RULES, TEMPERATURE_UNITS, type CoolingRule } from '../sites/schema';
+import { createCoolingRecord, getCoolingRecordId } from './coolingRecord';
 import { getFinalCoolingLimit, judgeCooling } from './rules';
 import type { CoolingLog, CoolingReading } from './schema';
 
 /** How long after a change of rule an offline phone may still start a log under the old one. */
 const PREVIOUS_RULE_GRACE_MS = DAY_MS;
-
-export function getCoolingRecordId(logId: string): string {
-  return deriveId(logId, 'record');
-}
 
 /** `knownRule` applies only when it was the site's rule, so a phone cannot choose an easier one. */
 function resolveCoolingRule(context: HandlerContext, knownRule?: CoolingRule): CoolingRule {
@@ -43,35 +38,6 @@ function createReading(context: HandlerContext, valueC: number, note: string): C
   return { id: context.mutationId, valueC, note, userId: context.actor.id, at: context.occurredAt };
 }
 
-function createCoolingRecord(
-  log: CoolingLog,
-  reading: CoolingReading,
-  result: CheckResult,
-): SafetyRecord {
-  const isOutOfTime = judgeCooling(log, reading.at) === 'fail';
-  return {
-    id: getCoolingRecordId(log.id),
-    siteId: log.siteId,
-    type: 'cooling',
-    target: log.name,
-    value: reading.valueC,
-    minC: null,
-    // Once the time has run out no temperature passes, in a correction either.
-    maxC: isOutOfTime ? null : getFinalCoolingLimit(log.rule),
-    result,
-    note: reading.note,
-    photoId: null,
-    scheduleId: null,
-    scheduledAt: null,
-    batchId: log.batchId,
-    correctsId: null,
-    correctionReason: null,
-    userId: reading.userId,
-    at: reading.at,
-    updatedAt: log.updatedAt,
-  };
-}
-
 export const coolingMutations = {
   'cooling.start': defineMutation({
     payload: z.object({
@@ -81,13 +47,15 @@ export const coolingMutations = {
       valueC: temperatureSchema,
       /** The rule that the author's phone showed, so that a later change cannot refuse a reading. */
       knownRule: z.enum(COOLING_RULES).optional(),
+      /** The unit in which the author's phone showed that rule. */
+      temperatureUnit: z.enum(TEMPERATURE_UNITS).optional(),
     }),
     listWrittenRows: ({ logId }) => [{ table: 'coolingLogs', id: logId }],
     listReadRows: ({ batchId }, siteId) => [
       { table: 'siteSettings', id: siteId },
       ...(batchId ? [{ table: 'batches' as const, id: batchId }] : []),
     ],
-    apply(context, { logId, batchId, name, valueC, knownRule }) {
+    apply(context, { logId, batchId, name, valueC, knownRule, temperatureUnit = 'C' }) {
       assertNewRow(context, 'coolingLogs', logId);
       if (batchId !== null) requireRow(context, 'batches', batchId);
       const rule = resolveCoolingRule(context, knownRule);
@@ -100,10 +68,12 @@ export const coolingMutations = {
         batchId,
         name,
         rule,
+        temperatureUnit,
         startedAt: context.occurredAt,
         readings: [createReading(context, valueC, '')],
         result: null,
         finishedAt: null,
+        latestCorrection: null,
         updatedAt: context.now,
       };
       return { coolingLogs: [log] };

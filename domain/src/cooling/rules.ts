@@ -1,6 +1,6 @@
 import { formatShelfLife, MINUTE_MS } from '../common';
 import type { CheckResult } from '../records/schema';
-import { formatTemperatureLimit } from '../records/temperature';
+import { convertToCelsius, formatTemperatureLimit } from '../records/temperature';
 import type { CoolingRule, TemperatureUnit } from '../sites/schema';
 import type { CoolingLog, CoolingReading } from './schema';
 
@@ -10,22 +10,31 @@ export interface CoolingTarget {
   withinMinutes: number;
 }
 
-const COOLING_TARGETS: Record<CoolingRule, readonly CoolingTarget[]> = {
-  singleStage: [{ maxC: 8, withinMinutes: 90 }],
-  twoStage: [
-    { maxC: 21, withinMinutes: 120 },
-    { maxC: 5, withinMinutes: 360 },
-  ],
-};
+/** The US Food Code's first stage is 70 °F or 21 °C, and the two differ by 0.2 °F. */
+const FIRST_STAGE_MAX_C: Record<TemperatureUnit, number> = { C: 21, F: convertToCelsius(70, 'F') };
 
-/** The temperature that ends cooling. A log must start above it, or any later reading would pass. */
-export function getFinalCoolingLimit(rule: CoolingRule): number {
-  return Math.min(...COOLING_TARGETS[rule].map(({ maxC }) => maxC));
+function listRuleTargets(rule: CoolingRule, unit: TemperatureUnit): CoolingTarget[] {
+  if (rule === 'singleStage') return [{ maxC: 8, withinMinutes: 90 }];
+  return [
+    { maxC: FIRST_STAGE_MAX_C[unit], withinMinutes: 120 },
+    { maxC: 5, withinMinutes: 360 },
+  ];
 }
 
-/** Formats as `21 °C within 2 hours, then 5 °C within 6 hours`. */
-export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): string {
-  return COOLING_TARGETS[rule]
+function listLogTargets({ rule, temperatureUnit }: CoolingLog): CoolingTarget[] {
+  return listRuleTargets(rule, temperatureUnit ?? 'C');
+}
+
+/**
+ * The temperature that ends cooling, which is the same in both units. A log must start above it, or
+ * any later reading would pass.
+ */
+export function getFinalCoolingLimit(rule: CoolingRule): number {
+  return Math.min(...listRuleTargets(rule, 'C').map(({ maxC }) => maxC));
+}
+
+function describeTargets(targets: CoolingTarget[], unit: TemperatureUnit): string {
+  return targets
     .map(
       ({ maxC, withinMinutes }) =>
         `${formatTemperatureLimit(maxC, unit)} within ${formatShelfLife(withinMinutes)}`,
@@ -33,10 +42,20 @@ export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): s
     .join(', then ');
 }
 
+/** Formats the rule of a new log as `21 °C within 2 hours, then 5 °C within 6 hours`. */
+export function describeCoolingRule(rule: CoolingRule, unit: TemperatureUnit): string {
+  return describeTargets(listRuleTargets(rule, unit), unit);
+}
+
+/** Formats the limits that `log` is judged by, which a later change of unit does not move. */
+export function describeCoolingLogRule(log: CoolingLog, unit: TemperatureUnit): string {
+  return describeTargets(listLogTargets(log), unit);
+}
+
 /** Agrees with the two clock times, except that a reading seconds too late never shows as in time. */
 export function countElapsedMinutes(log: CoolingLog, reading: CoolingReading): number {
   const minuteCount = Math.floor(reading.at / MINUTE_MS) - Math.floor(log.startedAt / MINUTE_MS);
-  const isSecondsLate = COOLING_TARGETS[log.rule].some(
+  const isSecondsLate = listLogTargets(log).some(
     (target) =>
       minuteCount === target.withinMinutes && reading.at > getCoolingDeadline(log, target),
   );
@@ -49,7 +68,7 @@ function getCoolingDeadline(log: CoolingLog, target: CoolingTarget): number {
 
 /** Returns the first target that no reading met in time, or `undefined` when all are met. */
 function findUnmetCoolingTarget(log: CoolingLog): CoolingTarget | undefined {
-  return COOLING_TARGETS[log.rule].find(
+  return listLogTargets(log).find(
     (target) =>
       !log.readings.some(
         (reading) => reading.valueC <= target.maxC && reading.at <= getCoolingDeadline(log, target),

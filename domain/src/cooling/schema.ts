@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 import { CHECK_RESULTS } from '../records/schema';
-import { COOLING_RULES } from '../sites/schema';
+import { COOLING_RULES, TEMPERATURE_UNITS } from '../sites/schema';
 
 const coolingReadingSchema = z.object({
   /** The id of the mutation that made the reading. */
@@ -20,12 +20,16 @@ export const coolingLogSchema = z.object({
   name: z.string(),
   /** The site's rule when cooling started. */
   rule: z.enum(COOLING_RULES),
+  /** The unit in which the rule was shown at the start, which sets its limits. °C when absent. */
+  temperatureUnit: z.enum(TEMPERATURE_UNITS).nullish(),
   startedAt: timestampSchema,
   /** Ordered by `(at, id)`. The first is the starting temperature. */
   readings: z.array(coolingReadingSchema),
-  /** Null while cooling is unfinished. */
+  /** Null while cooling is unfinished. It follows the corrections of the log's record. */
   result: z.enum(CHECK_RESULTS).nullable(),
   finishedAt: timestampSchema.nullable(),
+  /** The correction that `result` is from, if any. */
+  latestCorrection: z.object({ id: idSchema, at: timestampSchema }).nullish(),
   updatedAt: timestampSchema,
 });
 export type CoolingLog = z.infer<typeof coolingLogSchema>;

@@ -75,10 +75,11 @@ export function listChecks(query: ChecklistQuery): Check[] {
       const record = recordsByKey.get(occurrence.key) ?? null;
       if (!record && closedDates.has(date)) continue;
       checks.push({
-        ...occurrence,
         record,
         status: record ? 'done' : getPendingStatus(occurrence, now),
         isLate: record !== null && record.original.at >= occurrence.overdueAt,
+        // Last, because V8 is several times slower when keys follow a spread.
+        ...occurrence,
       });
     }
   }

@@ -32,14 +32,25 @@ export function getOccurrenceKey(scheduleId: string, scheduledAt: number): strin
   return `${scheduleId}/${scheduledAt}`;
 }
 
-/** Keyed by instant, because a clock change can map two times of day to the same one. */
-function mapRevisionsByInstant(schedule: CheckSchedule, date: string, rules: WorkingDayRules) {
+/**
+ * Keyed by instant, because a clock change can map two times of day to the same one. It can also
+ * move a time out of the working day: one before the start is due at the start, and one that would
+ * open only after the end is left out, since nobody could log it.
+ */
+function mapRevisionsByInstant(
+  schedule: CheckSchedule,
+  date: string,
+  rules: WorkingDayRules,
+  { startsAt, endsAt }: ReturnType<typeof getWorkingDayBounds>,
+) {
   const weekdayIndex = getWeekdayIndex(date);
   const revisionsByInstant = new Map<number, ScheduleRevision>();
   schedule.revisions.forEach((revision, index) => {
     if (revision.archived || !revision.weekdays.includes(weekdayIndex)) return;
     const effectiveUntil = schedule.revisions[index + 1]?.effectiveFrom ?? Infinity;
-    for (const instant of listWorkingInstants(date, revision.timesOfDay, rules)) {
+    for (const workingInstant of listWorkingInstants(date, revision.timesOfDay, rules)) {
+      const instant = Math.max(workingInstant, startsAt);
+      if (instant - CHECK_OPENS_BEFORE_MS >= endsAt) continue;
       if (instant >= revision.effectiveFrom && instant < effectiveUntil) {
         revisionsByInstant.set(instant, revision);
       }
@@ -54,9 +65,10 @@ export function listOccurrences(
   date: string,
   rules: WorkingDayRules,
 ): CheckOccurrence[] {
-  const entries = [...mapRevisionsByInstant(schedule, date, rules)].sort(([a], [b]) => a - b);
-  if (entries.length === 0) return [];
-  const { endsAt } = getWorkingDayBounds(date, rules);
+  const bounds = getWorkingDayBounds(date, rules);
+  const entries = [...mapRevisionsByInstant(schedule, date, rules, bounds)].sort(
+    ([a], [b]) => a - b,
+  );
   return entries.map(([scheduledAt, { target, minC, maxC }], index) => {
     const overdueAt = scheduledAt + OVERDUE_AFTER_MS;
     const nextOpensAt = (entries[index + 1]?.[0] ?? Infinity) - CHECK_OPENS_BEFORE_MS;
@@ -72,7 +84,7 @@ export function listOccurrences(
       opensAt: scheduledAt - CHECK_OPENS_BEFORE_MS,
       overdueAt,
       // Without the lower bound, an hourly check would close at the very time that it is due.
-      closesAt: Math.min(endsAt, Math.max(nextOpensAt, overdueAt)),
+      closesAt: Math.min(bounds.endsAt, Math.max(nextOpensAt, overdueAt)),
     };
   });
 }

@@ -8,6 +8,7 @@ import {
   temperatureSchema,
   timestampSchema,
 } from '../common';
+import { applyCoolingCorrection, getCoolingRecordId } from '../cooling/coolingRecord';
 import {
   assertNewRow,
   defineMutation,
@@ -15,6 +16,7 @@ import {
   requireRow,
   type HandlerContext,
 } from '../mutations/defineMutation';
+import { getOriginalRecordId } from './corrections';
 import {
   assertFailHasNote,
   findScheduleRevision,
@@ -167,16 +169,31 @@ export const recordMutations = {
     payload: observationSchema.extend({
       correctsId: idSchema,
       correctionReason: correctionReasonSchema,
+      /** Required for a cooling record, whose log takes the corrected result. */
+      coolingLogId: idSchema.optional(),
     }),
-    listWrittenRows: ({ recordId }) => [{ table: 'records', id: recordId }],
+    listWrittenRows: ({ recordId, coolingLogId }) => [
+      { table: 'records', id: recordId },
+      ...(coolingLogId ? [{ table: 'coolingLogs' as const, id: coolingLogId }] : []),
+    ],
     listReadRows: ({ correctsId }) => [{ table: 'records', id: correctsId }],
     apply(context, payload) {
-      const { correctsId, correctionReason } = payload;
+      const { correctsId, correctionReason, coolingLogId } = payload;
       const corrected = requireRow(context, 'records', correctsId);
       // Every correction points to the original, so that no reader has to follow a chain.
-      const originalId = corrected.correctsId ?? corrected.id;
+      const originalId = getOriginalRecordId(corrected);
       const subject = { ...corrected, correctsId: originalId, correctionReason };
-      return { records: [createRecord(context, subject, payload)] };
+      const correction = createRecord(context, subject, payload);
+      if (corrected.type !== 'cooling') return { records: [correction] };
+
+      if (!coolingLogId || getCoolingRecordId(coolingLogId) !== originalId) {
+        throw new DomainError(
+          'invalid_request',
+          `coolingLogId ${coolingLogId} is not the log of record ${originalId}`,
+        );
+      }
+      const log = requireRow(context, 'coolingLogs', coolingLogId);
+      return { records: [correction], coolingLogs: [applyCoolingCorrection(log, correction)] };
     },
   }),
 };

@@ -9,13 +9,20 @@ function roundDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount)) + 0; // Adding 0 turns -0 into 0.
 }
 
-/** Converts a stored temperature to the number that is shown in `unit`. */
-export function convertFromCelsius(valueC: number, unit: TemperatureUnit): number {
-  return unit === 'C' ? valueC : roundDecimals((valueC * 9) / 5 + 32, 1);
+export function convertToCelsius(value: number, unit: TemperatureUnit): number {
+  return roundDecimals(unit === 'C' ? value : ((value - 32) * 5) / 9, 2);
 }
 
-function convertToCelsius(value: number, unit: TemperatureUnit): number {
-  return roundDecimals(unit === 'C' ? value : ((value - 32) * 5) / 9, 2);
+/**
+ * Converts a stored temperature to the number that is shown in `unit`. That number always converts
+ * back to `valueC`, so shown readings and limits compare as the stored ones do: 4.2 °C needs the
+ * second decimal of 39.56 °F, because a reading of 39.6 °F exceeds it.
+ */
+export function convertFromCelsius(valueC: number, unit: TemperatureUnit): number {
+  if (unit === 'C') return valueC;
+  const valueF = (valueC * 9) / 5 + 32;
+  const roundedF = roundDecimals(valueF, 1);
+  return convertToCelsius(roundedF, 'F') === valueC ? roundedF : roundDecimals(valueF, 2);
 }
 
 /** Returns °C, or `null` when `text` is not a number or is outside `LIMITS`. */

@@ -24,6 +24,7 @@ export const siteSchema = z.object({
   name: z.string(),
   /** IANA time zone name. */
   timezone: z.string(),
+  /** Before a change of `timezone`, these are the offsets of the zone that applied then. */
   utcOffsets: utcOffsetsSchema,
   /** ISO 4217 code. */
   currency: z.string(),

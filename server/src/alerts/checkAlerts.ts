@@ -1,6 +1,6 @@
 import {
   addCalendarDays,
-  describeCoolingRule,
+  describeCoolingLogRule,
   formatTemperature,
   formatTemperatureLimits,
   getOriginalRecordId,
@@ -91,7 +91,7 @@ async function listOverdueCooling({ source, range, site, now }: ReportContext) {
   for await (const logs of source.readCoolingLogs(toTimeSpan(range, site))) {
     for (const { log, deadline } of listCoolingProgress(logs)) {
       if (!shouldReportMissed(deadline, now)) continue;
-      const ruleText = describeCoolingRule(log.rule, site.temperatureUnit);
+      const ruleText = describeCoolingLogRule(log, site.temperatureUnit);
       const details = [`Cooling was not finished in time. The rule is ${ruleText}.`];
       alerts.push({
         key: `missed/${log.id}`,

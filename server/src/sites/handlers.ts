@@ -3,10 +3,12 @@ import {
   assertUniqueSiteName,
   copyCatalog,
   generateId,
+  type Site,
   type siteRoutes,
 } from '@lidmark/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { bumpAccountVersion, readAccount } from '../accounts/account';
+import type { Queryable } from '../database/database';
 import { items, organizations, sites } from '../database/schema';
 import type { RouteHandlers, UserContext } from '../http/routeTypes';
 import { readRows } from '../sync/readRows';
@@ -27,6 +29,15 @@ async function changeOrganization(
     await work(write);
   });
   return readAccount(context, user);
+}
+
+/** Keeps the current zone of `site` in force for every instant before `until`. */
+async function appendEarlierTimezone(database: Queryable, { id, timezone }: Site, until: number) {
+  const entries = JSON.stringify([{ timezone, until }]);
+  await database
+    .update(sites)
+    .set({ earlierTimezones: sql`${sites.earlierTimezones} || ${entries}::jsonb` })
+    .where(eq(sites.id, id));
 }
 
 export const siteHandlers: RouteHandlers<typeof siteRoutes> = {
@@ -56,10 +67,14 @@ export const siteHandlers: RouteHandlers<typeof siteRoutes> = {
   updateSite: ({ params, body }, context) =>
     changeOrganization(context, async ({ transaction }) => {
       const lockedContext = { ...context, database: transaction };
-      const site = { ...(await getAccessibleSite(lockedContext, params.siteId)), ...body };
+      const previousSite = await getAccessibleSite(lockedContext, params.siteId);
+      const site = { ...previousSite, ...body };
       assertTimezone(site.timezone);
       assertUniqueSiteName(await listAccessibleSites(lockedContext), site);
       const { name, timezone, currency, temperatureUnit } = site;
+      if (timezone !== previousSite.timezone) {
+        await appendEarlierTimezone(transaction, previousSite, context.now);
+      }
       await transaction
         .update(sites)
         .set({ name, timezone, currency, temperatureUnit })

@@ -1,4 +1,11 @@
-import { canAccessSite, compareKeys, DomainError, toSearchKey, type Site } from '@lidmark/domain';
+import {
+  canAccessSite,
+  compareKeys,
+  DomainError,
+  joinUtcOffsets,
+  toSearchKey,
+  type Site,
+} from '@lidmark/domain';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepareStatement, type Queryable } from '../database/database';
 import { buildJsonObject } from '../database/json';
@@ -8,8 +15,15 @@ import { getUtcOffsets } from './utcOffsets';
 
 type SiteAccessContext = Pick<UserContext, 'user' | 'now'> & { database: Queryable };
 
-export function toSite(row: typeof sites.$inferSelect, now: number): Site {
-  return { ...row, utcOffsets: getUtcOffsets(row.timezone, now) };
+type SiteRow = typeof sites.$inferInsert & { id: string };
+
+export function toSite({ earlierTimezones = [], ...fields }: SiteRow, now: number): Site {
+  const utcOffsets = earlierTimezones.reduceRight(
+    (laterOffsets, { timezone, until }) =>
+      joinUtcOffsets(getUtcOffsets(timezone, now), laterOffsets, until),
+    getUtcOffsets(fields.timezone, now),
+  );
+  return { ...fields, utcOffsets };
 }
 
 /** Lists the sites that the user can access, ordered by name. */

@@ -1,6 +1,6 @@
 import {
   countElapsedMinutes,
-  describeCoolingRule,
+  describeCoolingLogRule,
   formatTemperature,
   getSiteTimeOfDay,
   type CoolingLog,
@@ -34,7 +34,7 @@ export function CoolingReadings({ log }: { log: CoolingLog }) {
         ))}
       </ListGroup>
       <AppText variant="caption" color="textSecondary">
-        To pass: {describeCoolingRule(log.rule, site.temperatureUnit)}.
+        To pass: {describeCoolingLogRule(log, site.temperatureUnit)}.
       </AppText>
     </>
   );

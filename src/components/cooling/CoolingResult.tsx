@@ -3,12 +3,12 @@ import { useRecord } from '../../hooks/useRecord';
 import { useSite } from '../../hooks/useSession';
 import { AlertBanner } from '../ui';
 
-/** The result of a finished log. A correction of its record replaces the log's own result. */
+/** The result of a finished log, with the corrected final reading if it has one. */
 export function CoolingResult({ log }: { log: CoolingLog }) {
   const unit = useSite().temperatureUnit;
   const correction = useRecord(getCoolingRecordId(log.id)).data?.corrections.at(-1);
   const correctedValueC = correction?.value ?? null;
-  const isPass = (correction ?? log).result === 'pass';
+  const isPass = log.result === 'pass';
   return (
     <AlertBanner
       tone={isPass ? 'success' : 'danger'}

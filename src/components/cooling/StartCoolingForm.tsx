@@ -58,7 +58,13 @@ export function StartCoolingForm({ batch }: { batch: Batch | undefined }) {
 
   async function startCooling(values: { name: string; valueC: number }) {
     const logId = generateId();
-    const payload = { ...values, logId, batchId: batch?.id ?? null, knownRule: coolingRule };
+    const payload = {
+      ...values,
+      logId,
+      batchId: batch?.id ?? null,
+      knownRule: coolingRule,
+      temperatureUnit: unit,
+    };
     if (!(await dispatch({ type: 'cooling.start', payload }))) return;
     // The screen stays mounted during the transition, in which a second tap would save again.
     setIsSaved(true);

@@ -1,8 +1,8 @@
 import {
   DAY_MS,
+  findCoolingLog,
   formatTemperature,
   formatTemperatureLimits,
-  getCoolingRecordId,
   listTemperatureSeries,
   MAX_CLOCK_SKEW_MS,
   type ResolvedRecord,
@@ -133,9 +133,7 @@ function TargetChart({ recordId }: { recordId: string }) {
 }
 
 function CoolingLogOfRecord({ record }: { record: SafetyRecord }) {
-  const log = [...useRows('coolingLogs').values()].find(
-    ({ id, finishedAt }) => finishedAt === record.at && getCoolingRecordId(id) === record.id,
-  );
+  const log = findCoolingLog(useRows('coolingLogs').values(), record);
   return log ? <CoolingReadings log={log} /> : null;
 }
 

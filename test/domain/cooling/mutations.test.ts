@@ -136,6 +136,7 @@ test.each([
       payload: {
         recordId,
         correctsId: getCoolingRecordId(logId),
+        coolingLogId: logId,
         correctionReason: 'Typing error',
         value: correctedValueC,
         result: expected === 'pass' ? 'fail' : 'pass',

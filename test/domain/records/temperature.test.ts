@@ -7,6 +7,7 @@ import {
   listTemperatureSeries,
   parseTemperature,
   TEMPERATURE_PRESETS,
+  toTemperatureText,
 } from '@lidmark/domain';
 import { ScheduledKitchen } from '../../support/domain/checkSchedules';
 
@@ -36,6 +37,38 @@ test('every reading in °F with one decimal converts back to itself', () => {
 
   expect(roundTrips).toEqual(values);
 });
+
+test.each(['C', 'F'] as const)('every stored temperature shown in °%s converts back', (unit) => {
+  const valuesC = Array.from({ length: 38_001 }, (_, index) => (index - 8000) / 100);
+
+  const changedValuesC = valuesC.filter(
+    (valueC) => parseTemperature(toTemperatureText(valueC, unit), unit) !== valueC,
+  );
+
+  expect(changedValuesC.slice(0, 5)).toEqual([]);
+});
+
+test.each([
+  [4.2, 'F', '39.56 °F or colder', '39.5', '39.6'],
+  [4.44, 'F', '40 °F or colder', '40', '40.1'],
+  [4.44, 'C', '4.44 °C or colder', '4.4', '4.5'],
+  [-18, 'F', '−0.4 °F or colder', '-0.4', '-0.3'],
+] as const)(
+  'maxC %d in °%s shows as %s, passes %s and fails %s',
+  (maxC, unit, expectedText, passingText, failingText) => {
+    const limits = { minC: null, maxC };
+
+    const results = [passingText, failingText].map((text) =>
+      judgeTemperature(parseTemperature(text, unit) ?? NaN, limits),
+    );
+
+    expect([formatTemperatureLimits(limits, unit), ...results]).toEqual([
+      expectedText,
+      'pass',
+      'fail',
+    ]);
+  },
+);
 
 test.each([
   [8, 'C', '8.0 °C'],

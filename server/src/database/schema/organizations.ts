@@ -1,6 +1,6 @@
 import { TEMPERATURE_UNITS } from '@lidmark/domain';
 import { sql } from 'drizzle-orm';
-import { bigint, check, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 
 export const organizations = pgTable('organizations', {
@@ -25,6 +25,8 @@ export const sites = pgTable(
       .references(() => organizations.id),
     name: text().notNull(),
     timezone: text().notNull(),
+    /** Oldest first. Each zone applied up to the instant `until`, exclusive. */
+    earlierTimezones: jsonb().$type<{ timezone: string; until: number }[]>().notNull().default([]),
     currency: text().notNull(),
     temperatureUnit: text({ enum: TEMPERATURE_UNITS }).notNull(),
   },

@@ -3,6 +3,8 @@ import {
   CHECK_TYPES,
   COOLING_RULES,
   RECORD_TYPES,
+  TEMPERATURE_UNITS,
+  type CoolingLog,
   type CoolingReading,
   type ScheduleRevision,
 } from '@lidmark/domain';
@@ -72,16 +74,19 @@ export const coolingLogs = pgTable(
     batchId: uuid(),
     name: text().notNull(),
     rule: text({ enum: COOLING_RULES }).notNull(),
+    temperatureUnit: text({ enum: TEMPERATURE_UNITS }),
     startedAt: instant().notNull(),
     readings: jsonb().$type<CoolingReading[]>().notNull(),
     result: text({ enum: CHECK_RESULTS }),
     finishedAt: instant(),
+    latestCorrection: jsonb().$type<CoolingLog['latestCorrection']>(),
   },
   (table) => [
     ...defineSyncedConstraints('cooling_logs', table),
     index('cooling_logs_time_index').on(table.siteId, table.startedAt, table.id),
     index('cooling_logs_batch_index').on(table.batchId),
     check('cooling_logs_rule_check', isOneOf(table.rule, COOLING_RULES)),
+    check('cooling_logs_temperature_unit_check', isOneOf(table.temperatureUnit, TEMPERATURE_UNITS)),
     check('cooling_logs_result_check', isOneOf(table.result, CHECK_RESULTS)),
   ],
 );
