@@ -111,7 +111,10 @@ export function createPrintStore(dependencies: Dependencies): PrintStore {
     /** Also stores the labels in transfer, so that they are offered again if the app is killed. */
     function setFailedLabels(failedLabels: readonly UnprintedLabel[]): void {
       set({ failedLabels });
-      const labels = [...failedLabels, ...listTransferredLabels()];
+      const labels = [
+        ...failedLabels,
+        ...listTransferredLabels().map((label) => ({ ...label, isInterrupted: true })),
+      ];
       // Full storage must not stop a label; the list in memory still serves Retry.
       storedLabels
         .getState()

@@ -49,12 +49,16 @@ export function PrintFailureBanner() {
 
   const otherCount = new Set(labels.map(({ batchId }) => batchId)).size - 1;
   const names = firstBatch.itemNameSnapshot + (otherCount > 0 ? ` and ${otherCount} more` : '');
+  const labelCount = formatCount(countCopies(labels), 'label');
+  const message = labels.some(({ isInterrupted }) => isInterrupted)
+    ? `${names} saved. The app closed while printing, so some labels may have come out. Check first: Retry prints ${labelCount}.`
+    : `${names} saved, ${labelCount} still to print.`;
   return (
     <View style={styles.frame}>
       <AlertBanner
         icon="print"
         title={fault ? describePrinterFault(fault) : UNFINISHED_TITLE}
-        message={`${names} saved, ${formatCount(countCopies(labels), 'label')} still to print.`}
+        message={message}
       >
         <View style={styles.actions}>
           <Button

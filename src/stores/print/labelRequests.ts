@@ -19,6 +19,8 @@ export interface LabelRequest {
   isCorrection?: boolean;
   /** For the rest of an interrupted correction: the allergens on its first copies. */
   writtenAllergens?: readonly Allergen[];
+  /** The app was killed during the transfer, so an unknown number of `copies` was written. */
+  isInterrupted?: boolean;
 }
 
 export interface PreparedLabel extends LabelRequest {

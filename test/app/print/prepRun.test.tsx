@@ -1,7 +1,14 @@
 import { generateId, type CatalogItem, type PrepRun } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
 import { DEMO_SITE_ID } from '../../../dev/demo/logins';
-import { DEMO_TIME, fillField, pressButton, pressByRole, renderAppAs } from '../../support/app';
+import {
+  DEMO_TIME,
+  fillField,
+  pressButton,
+  pressByRole,
+  renderAppAs,
+  restartApp,
+} from '../../support/app';
 import {
   createBackendWithRows,
   createSiteItem,
@@ -70,6 +77,16 @@ test('resumes at the first unprinted label', async () => {
     ...Array(12).fill('Chicken stock'),
     ...Array(8).fill('Aioli'),
   ]);
+});
+
+test('says that Retry can repeat labels when the app was killed during the run', async () => {
+  const app = await openMorningPrep();
+  app.services.printer.setMode('hang');
+  await pressButton('Print 20 labels');
+
+  await restartApp(app);
+
+  expect(screen.getByText(/labels may have come out.*Retry prints 20 labels/)).toBeOnTheScreen();
 });
 
 test('discards every batch of the run on Undo', async () => {

@@ -1,4 +1,4 @@
-import { ALLERGENS, HOUR_MS } from '@lidmark/domain';
+import { ALLERGENS, HOUR_MS, MINUTE_MS } from '@lidmark/domain';
 import { screen } from '@testing-library/react-native';
 import type { FakePrinterMode } from '../../../dev/printer/FakeLabelPrinter';
 import {
@@ -58,20 +58,54 @@ describe('printer failure', () => {
     expect(await screen.findByText('Printer offline – retry')).toBeOnTheScreen();
   });
 
-  test('offers the labels again when the app was killed during the print', async () => {
-    const app = await printFiveCopies('hang');
-
-    await restartApp(app);
-
-    expect(screen.getByText('Chicken stock saved, 5 labels still to print.')).toBeOnTheScreen();
-  });
-
   test('removes the banner on Dismiss', async () => {
     await printFiveCopies('refuse');
 
     await pressButton('Dismiss');
 
     expect(screen.queryByText('Printer offline – retry')).not.toBeOnTheScreen();
+  });
+});
+
+describe('restart', () => {
+  const REPEAT_WARNING = /labels may have come out.*Retry prints 5 labels/;
+
+  async function killAppDuringPrint() {
+    const app = await printFiveCopies('hang');
+    app.services.printer.setMode('ready');
+    await restartApp(app);
+    return app;
+  }
+
+  test('says that Retry can repeat labels when the app was killed during the print', async () => {
+    await killAppDuringPrint();
+
+    expect(screen.getByText(REPEAT_WARNING)).toBeOnTheScreen();
+  });
+
+  test('resends nothing by itself', async () => {
+    const app = await killAppDuringPrint();
+
+    await advanceTimers(MINUTE_MS);
+
+    expect(app.services.printer.jobs).toEqual([]);
+  });
+
+  test('keeps the warning when Retry finds the printer offline', async () => {
+    const app = await killAppDuringPrint();
+    app.services.printer.setMode('refuse');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText(REPEAT_WARNING)).toBeOnTheScreen();
+  });
+
+  test('gives the exact count when the print had failed before the restart', async () => {
+    const app = await printFiveCopies({ failAfterJobs: 2 });
+
+    await restartApp(app);
+
+    expect(screen.getByText('Chicken stock saved, 3 labels still to print.')).toBeOnTheScreen();
   });
 });
 
