@@ -60,7 +60,7 @@ export function useLabelLookup(onFound: () => void) {
     }
     services.haptics.playFeedback('selection');
     onFound();
-    router.push(`/batch/${batchId}`);
+    router.navigate(`/batch/${batchId}`);
   }
 
   async function lookUpLabel(text: string): Promise<void> {

@@ -17,7 +17,7 @@ import { AppText, DayDot, ListItem, StatusBadge } from '../ui';
 import { describeUseBy, STAGE_NAMES, STATUS_BADGES } from './batchText';
 
 export function openBatch(batchId: string): void {
-  router.push(`/batch/${batchId}`);
+  router.navigate(`/batch/${batchId}`);
 }
 
 interface BatchRowProps {

@@ -64,7 +64,7 @@ export function MoreActionsSheet(props: MoreActionsSheetProps) {
     hasSelectedRef.current = true;
     onClose();
     if (value === 'printCopy') void printCopies(batch, 1);
-    else if (value === 'startCooling') router.push(`/cooling/start?batchId=${batch.id}`);
+    else if (value === 'startCooling') router.navigate(`/cooling/start?batchId=${batch.id}`);
     else onSelectStage(value);
   }
 

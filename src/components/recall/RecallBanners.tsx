@@ -39,7 +39,7 @@ export function RecallBanners(props: RecallBannersProps) {
       {rejectedCount > 0 && (
         <AlertBanner
           title={`${formatCount(rejectedCount, 'discard was', 'discards were')} not saved`}
-          action={{ label: 'See why', onPress: () => router.push('/sync') }}
+          action={{ label: 'See why', onPress: () => router.navigate('/sync') }}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import { formatCount, type RecallSearch } from '@lidmark/domain';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useRecallDiscards } from '../../hooks/useRecallDiscards';
 import { useRecallMatches } from '../../hooks/useRecallMatches';
@@ -20,6 +21,10 @@ export function RecallResultsScreen({ search }: { search: RecallSearch }) {
   const pendingCount = batches.filter(({ id }) => statusByBatchId.get(id) === 'pending').length;
   const rejectedCount = outstanding.filter(({ id }) => statusByBatchId.has(id)).length;
   const batchCountText = formatCount(outstanding.length, 'batch', 'batches');
+
+  // The confirmation waits for a refresh, during which the user can leave and matches can close.
+  const canConfirm = useIsFocused() && outstanding.length > 0;
+  if (isConfirming && !canConfirm) setIsConfirming(false);
 
   // Once the discards are sent, the server shows any successor that raced them on another device.
   const hadPendingRef = useRef(false);
@@ -88,7 +93,7 @@ export function RecallResultsScreen({ search }: { search: RecallSearch }) {
           }
         />
       )}
-      {isConfirming && outstanding.length > 0 && (
+      {isConfirming && (
         <RecallDiscardSheet
           batches={outstanding}
           isIncomplete={error !== null}

@@ -26,7 +26,7 @@ const FIELD_OPTIONS: ChoiceOption<RecallSearch['field']>[] = [
 ];
 
 function openResults(search: RecallSearch): void {
-  router.push({ pathname: '/recall/results', params: search });
+  router.navigate({ pathname: '/recall/results', params: search });
 }
 
 export function RecallSearchScreen() {

@@ -10,7 +10,7 @@ export function ReportsOfflineView({ onRetry }: { onRetry: () => unknown }) {
       illustration="offline"
       title={OFFLINE_TITLE}
       message="The last 90 days of checks are on this phone, in Records."
-      action={{ label: 'Open Records', onPress: () => router.push('/records') }}
+      action={{ label: 'Open Records', onPress: () => router.navigate('/records') }}
     >
       <Button label="Retry" variant="text" onPress={onRetry} />
     </EmptyView>

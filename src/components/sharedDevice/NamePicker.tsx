@@ -40,7 +40,7 @@ export function NamePicker({ users, onSelect }: NamePickerProps) {
         label="Add a person"
         icon="add"
         variant="dashed"
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     </ScreenLayout>
   );

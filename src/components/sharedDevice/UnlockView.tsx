@@ -1,11 +1,10 @@
 import { formatCount, type User } from '@lidmark/domain';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { runAction } from '../../utils/runAction';
-import { Button, EmptyView, ScreenLayout } from '../ui';
+import { Button, EmptyView, ScreenLayout, useHardwareBack } from '../ui';
 import { PinEntry } from './PinEntry';
 import { PinLayout } from './PinLayout';
 
@@ -19,13 +18,7 @@ export function UnlockView({ user, onBack }: UnlockViewProps) {
   const hasPin = useStore(session, (state) => state.pinUserIds.includes(user.id));
   const [remainingAttemptCount, setRemainingAttemptCount] = useState<number | null>(null);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useHardwareBack(onBack);
 
   async function unlockDevice(pin: string) {
     const check = await session.getState().unlockDevice(user.id, pin);
@@ -36,7 +29,7 @@ export function UnlockView({ user, onBack }: UnlockViewProps) {
 
   function handleUsePassword() {
     onBack();
-    router.push({ pathname: '/sign-in', params: { email: user.email } });
+    router.navigate({ pathname: '/sign-in', params: { email: user.email } });
   }
 
   if (!hasPin) {

@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { useDispatch } from '../../hooks/useDispatch';
 import { useSite } from '../../hooks/useSession';
-import { Button, ConfirmSheet, FormDecimalField, FormSheet } from '../ui';
+import { Button, ConfirmSheet, FormDecimalField, FormSheet, NEXT_FIELD_PROPS } from '../ui';
 import { LineFormFields, useLineForm } from './lineForm';
 
 interface EditLineSheetProps {
@@ -22,7 +22,7 @@ export function EditLineSheet({ listId, line, onClose }: EditLineSheetProps) {
   const dispatch = useDispatch();
   const { currency } = useSite();
   const [isRemoving, setIsRemoving] = useState(false);
-  const { control, handleSubmit, formState, watch } = useLineForm(line);
+  const { control, handleSubmit, formState, setFocus, watch } = useLineForm(line);
   const [qty, unit, purchasedQty, price] = watch(['qty', 'unit', 'purchasedQty', 'price']);
   const { dirtyFields } = formState;
   // An unticked line can hold an earlier price, which says nothing about buying it now.
@@ -60,6 +60,8 @@ export function EditLineSheet({ listId, line, onClose }: EditLineSheetProps) {
           hint="Only if it differs"
           placeholder={qty}
           suffix={UNIT_NAMES[unit]}
+          {...NEXT_FIELD_PROPS}
+          onSubmitEditing={() => setFocus('price')}
         />
         <FormDecimalField
           control={control}

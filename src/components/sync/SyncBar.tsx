@@ -14,7 +14,7 @@ const SAVED_MESSAGE_DURATION_MS = 3000;
 const SLOW_SEND_THRESHOLD_MS = 5000;
 
 function openSyncScreen(): void {
-  router.push(SYNC_PATH);
+  router.navigate(SYNC_PATH);
 }
 
 /** True once changes have been pending for `SLOW_SEND_THRESHOLD_MS` without a break. */

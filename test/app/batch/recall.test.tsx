@@ -149,3 +149,30 @@ test('searches the replica offline and says that the list may be incomplete', as
   expect(await screen.findByText('This list may be incomplete')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Discard 1 batch' })).toBeOnTheScreen();
 });
+
+test('does not open the confirmation over a batch that was opened during a slow refresh', async () => {
+  const batch = seedBatch(backend, RECALLED);
+  const app = await openRecall();
+  await searchRecall();
+  app.services.network.setCondition('stalled');
+  await pressButton('Discard 1 batch');
+  await pressButton(new RegExp(batch.itemNameSnapshot));
+
+  await setOnline(app, true);
+
+  expect(screen.queryByText('Discard 1 batch?', { includeHiddenElements: true })).toBeNull();
+});
+
+test('does not open the confirmation by itself after a refresh found nothing to discard', async () => {
+  const batch = seedBatch(backend, RECALLED);
+  const app = await openRecall();
+  await searchRecall();
+  const usedBatch = { ...batch, status: 'used', remaining: 0, closedAt: DEMO_TIME } as const;
+  backend.server.database.writeRows({ batches: [usedBatch] });
+  await pressButton('Discard 1 batch');
+
+  seedBatch(backend, RECALLED);
+  await app.syncNow();
+
+  expect(screen.queryByText('Discard 1 batch?')).toBeNull();
+});
