@@ -1,10 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../hooks/useAppRuntime';
 import { SessionContext, type Session } from '../../hooks/useSession';
-import { colors } from '../../theme';
+import { ScreenLayer } from '../ui';
 
 function createQueryClient(): QueryClient {
   // A request is always tried, since the network monitor is only a hint; screens offer Retry.
@@ -24,20 +23,22 @@ interface SessionProvidersProps {
 /** Sheets render at their provider, so it sits below every context that they read. */
 export function SessionProviders({ session, children }: SessionProvidersProps) {
   const [queryClient] = useState(createQueryClient);
-  const insets = useSafeAreaInsets();
   useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  // On its own, React Query detects a return to the app only in a browser.
+  const { lifecycle } = useServices();
+  useEffect(
+    () => lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
+    [lifecycle],
+  );
 
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
         <BottomSheetModalProvider>
-          <View style={[styles.content, { paddingTop: insets.top }]}>{children}</View>
+          <ScreenLayer>{children}</ScreenLayer>
         </BottomSheetModalProvider>
       </QueryClientProvider>
     </SessionContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, backgroundColor: colors.background },
-});

@@ -12,7 +12,7 @@ import { QuantityField, type QuantityFieldProps } from './QuantityField';
 import { DecimalField, PasswordField, TextField, type TextFieldProps } from './TextField';
 
 // `control` is a prop because a sheet renders in a portal, outside any FormProvider.
-interface TextBinding<Values extends FieldValues, Output> {
+export interface TextBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null | undefined>;
 }

@@ -15,7 +15,6 @@ import {
   type Ref,
 } from 'react';
 import {
-  BackHandler,
   Keyboard,
   Pressable,
   ScrollView,
@@ -31,7 +30,9 @@ import { AppText } from './AppText';
 import { IsInsideSheetContext } from './AppTextInput';
 import { RevealFieldContext, useFieldScroll } from './fieldScroll';
 import { IconButton } from './IconButton';
+import { useSheetStackEntry } from './sheetStack';
 import { useAnnouncement } from './useAnnouncement';
+import { useHardwareBack } from './useHardwareBack';
 import { useSheetKeyboardHeight } from './useSheetKeyboardHeight';
 
 const HANDLE_HEIGHT = 20;
@@ -75,10 +76,12 @@ function SheetContent({
   isScrollable = true,
   children,
   onRequestClose,
+  isCovered,
   ref,
-}: SheetProps & { ref: Ref<SheetContentHandle> }) {
+}: SheetProps & { isCovered: boolean; ref: Ref<SheetContentHandle> }) {
   const [isActive, setIsActive] = useState(true);
   useImperativeHandle(ref, () => ({ deactivate: () => setIsActive(false) }), []);
+  const isTopSheet = isActive && !isCovered;
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useSheetKeyboardHeight(isActive);
@@ -99,9 +102,10 @@ function SheetContent({
   return (
     <View
       role="dialog"
-      aria-modal={isActive}
-      aria-hidden={!isActive}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       aria-label={title}
+      collapsable={false}
       onAccessibilityEscape={onRequestClose}
       style={[
         { maxHeight, paddingBottom },
@@ -151,6 +155,8 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
   const { width: windowWidth } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const contentRef = useRef<SheetContentHandle>(null);
+  const [isPresented, setIsPresented] = useState(false);
+  const { isCovered } = useSheetStackEntry(isPresented);
   // Null after unmount, so that the end of the closing animation cannot close a reopened sheet.
   const onRequestCloseRef = useRef<(() => void) | null>(null);
 
@@ -162,6 +168,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
   }, [props.onRequestClose]);
 
   const requestClose = useCallback(() => onRequestCloseRef.current?.(), []);
+  useHardwareBack(requestClose);
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -176,15 +183,6 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       modal?.dismiss();
     };
   }, []);
-
-  useEffect(() => {
-    // Listeners run in reverse order of registration, so the top sheet handles the event.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
 
   // The library's own press behaviours move the sheet before `onRequestClose` can refuse.
   const renderBackdrop = useCallback(
@@ -213,6 +211,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       topInset={insets.top}
       enablePanDownToClose={isSwipeEnabled}
       enableContentPanningGesture={false}
+      onAnimate={(_fromIndex, toIndex) => setIsPresented(toIndex >= 0)}
       onDismiss={requestClose}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
@@ -224,7 +223,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       style={{ marginHorizontal: Math.max(0, (windowWidth - sizes.contentMaxWidth) / 2) }}
     >
       <BottomSheetView>
-        <SheetContent {...props} ref={contentRef} />
+        <SheetContent {...props} isCovered={isCovered} ref={contentRef} />
       </BottomSheetView>
     </BottomSheetModal>
   );

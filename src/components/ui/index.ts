@@ -19,6 +19,7 @@ export {
   FormPasswordField,
   FormQuantityField,
   FormTextField,
+  type TextBinding,
 } from './FormFields';
 export { FormSheet } from './FormSheet';
 export { GroupedList, type ListSection } from './GroupedList';
@@ -33,6 +34,7 @@ export { NumberStepper } from './NumberStepper';
 export { OptionTiles } from './OptionTiles';
 export { ProgressBar } from './ProgressBar';
 export { QuantityField } from './QuantityField';
+export { ScreenLayer } from './ScreenLayer';
 export { navigateBack, ScreenLayout } from './ScreenLayout';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
@@ -46,6 +48,9 @@ export { DecimalField, NEXT_FIELD_PROPS, PasswordField, TextField } from './Text
 export { ToastHost } from './Toast';
 export { TopBar } from './TopBar';
 export { UnavailableScreen } from './UnavailableScreen';
+export { UnitRow } from './UnitRow';
 export { useAnnouncement } from './useAnnouncement';
+export { useHardwareBack } from './useHardwareBack';
+export { useLeaveScreen } from './useLeaveScreen';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { Wordmark } from './Wordmark';

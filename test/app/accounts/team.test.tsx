@@ -43,6 +43,16 @@ describe('Team', () => {
     expect(screen.getByText('Team needs a connection')).toBeOnTheScreen();
   });
 
+  test('reloads when the app returns to the foreground', async () => {
+    const app = await renderAppAs('manager', { initialUrl: '/team' });
+    await runInApp(() => app.services.lifecycle.setForeground(false));
+    app.server.updateUser(COOK.id, { displayName: 'Thomas Ward' });
+
+    await runInApp(() => app.services.lifecycle.setForeground(true));
+
+    expect(screen.getByText('Thomas Ward')).toBeOnTheScreen();
+  });
+
   test('shows an added user on returning to the list', async () => {
     await renderAppAs('manager', { initialUrl: '/team' });
     await pressButton('Add user');

@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/**
+ * Calls `onBack` for Android's back button, instead of leaving the screen. Listeners run in reverse
+ * order of registration, so the component that mounted last handles the event.
+ */
+export function useHardwareBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
