@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
 import { AppText } from './AppText';
 import { outlinedSurface } from './Card';
@@ -62,14 +62,20 @@ export function NumberStepper({
   step = 1,
   formatValue = String,
 }: NumberStepperProps) {
+  function handleStep(direction: -1 | 1) {
+    const stepped = Math.min(max, Math.max(min, value + direction * step));
+    onChange(stepped);
+    AccessibilityInfo.announceForAccessibility(formatValue(stepped));
+  }
+
   return (
     <StepperFrame
       label={label}
       canDecrease={value > min}
       canIncrease={value < max}
-      onStep={(direction) => onChange(Math.min(max, Math.max(min, value + direction * step)))}
+      onStep={handleStep}
     >
-      <AppText variant="subheading" align="center" aria-live="polite" style={styles.value}>
+      <AppText variant="subheading" align="center" style={styles.value}>
         {formatValue(value)}
       </AppText>
     </StepperFrame>

@@ -1,5 +1,12 @@
-import { formatUnit, LIMITS, parseDecimal, roundQuantity, type Unit } from '@lidmark/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  formatQuantity,
+  formatUnit,
+  LIMITS,
+  parseDecimal,
+  roundQuantity,
+  type Unit,
+} from '@lidmark/domain';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -45,8 +52,10 @@ export function QuantityField({
   const inputWidth = Math.min(value.length, 9) * DIGIT_WIDTH * fontScale + spacing.sm;
 
   function handleStep(direction: -1 | 1) {
-    const stepped = direction === 1 ? increased : decreased;
-    onChangeText(String(roundQuantity(Math.min(max, Math.max(0, stepped)))));
+    const unbounded = direction === 1 ? increased : decreased;
+    const stepped = roundQuantity(Math.min(max, Math.max(0, unbounded)));
+    onChangeText(String(stepped));
+    AccessibilityInfo.announceForAccessibility(formatQuantity(stepped, unit));
   }
 
   const stepper = (

@@ -1,5 +1,6 @@
 import { describeInvalidDecimal } from '@lidmark/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { decimalText, optionalDecimalText, QuantityField } from '../../../src/components/ui';
 
 function renderQuantityField(value: string) {
@@ -25,6 +26,12 @@ test.each([
   const onChangeText = renderQuantityField(value);
   fireEvent.press(screen.getByRole('button', { name }));
   expect(onChangeText).toHaveBeenCalledWith(expected);
+});
+
+test('announces the stepped quantity to screen readers', () => {
+  renderQuantityField('3');
+  fireEvent.press(screen.getByRole('button', { name: 'Increase quantity' }));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3.5 kg');
 });
 
 test('disables the minus button when a step would reach 0', () => {
