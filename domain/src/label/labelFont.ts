@@ -38,13 +38,21 @@ export function measureAscent(text: string, fontHeight: number): number {
   return Math.ceil(fontHeight * (/[À-Ýå]/.test(text) ? ACCENT_HEIGHT : 0.05));
 }
 
+/** any-ascii gives an emoji as a short code, such as `:hot_pepper:`. It prints as `(hot pepper)`. */
+function transliterateCharacter(character: string): string {
+  return anyAscii(character).replace(
+    /^:(\w+):$/,
+    (_code, name: string) => ` (${name.replace(/_/g, ' ')}) `,
+  );
+}
+
 /** Reduces `text` to one line of the Latin-1 characters that font 0 prints. */
 export function toPrintableText(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\s/g, ' ')
     .replace(/[\p{Cc}\p{Cf}]/gu, '')
-    .replace(/[^ -ÿ]/gu, (character) => anyAscii(character))
+    .replace(/[^ -ÿ]/gu, transliterateCharacter)
     .replace(/\\/g, '/')
     .replace(/\s+/g, ' ')
     .trim();

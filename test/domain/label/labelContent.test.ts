@@ -79,6 +79,7 @@ test.each([
   ['Soup\r\n\u0002base', 'Soup base'],
   ['Salt\\pepper', 'Salt/pepper'],
   ['Chef’s борщ', "Chef's borshch"],
+  ['Salsa🌶️🥜', 'Salsa (hot pepper) (peanuts)'],
   ['A＾XZ～JR', 'A^XZ~JR'],
 ])('prints the name %j as %j', (itemName, expectedName) => {
   expect(getPrintedLines({ itemName })[0]).toBe(expectedName);
