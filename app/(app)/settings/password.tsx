@@ -3,18 +3,19 @@ import { PasswordChangeFields } from '../../../src/components/auth/PasswordChang
 import { usePasswordChangeForm } from '../../../src/components/auth/usePasswordChangeForm';
 import {
   AppText,
-  navigateBack,
   ScreenLayout,
+  useLeaveScreen,
   useUnsavedChangesGuard,
 } from '../../../src/components/ui';
 
 export default function ChangePasswordScreen() {
   const { form, submit } = usePasswordChangeForm(handleChanged);
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveScreen();
 
   function handleChanged() {
     allowLeaving();
-    navigateBack();
+    leaveScreen();
   }
 
   return (

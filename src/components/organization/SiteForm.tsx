@@ -20,8 +20,8 @@ import {
   FormTextField,
   ListGroup,
   ListItem,
-  navigateBack,
   ScreenLayout,
+  useLeaveScreen,
   useUnsavedChangesGuard,
 } from '../ui';
 import { pickDirtyFields } from './pickDirtyFields';
@@ -58,6 +58,7 @@ export function SiteForm({ site }: { site?: Site }) {
   const { isDirty, dirtyFields } = formState;
   const [timezone, currency] = useWatch({ control, name: ['timezone', 'currency'] });
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const leaveScreen = useLeaveScreen();
 
   async function saveSite(fields: NewSite) {
     if (site) {
@@ -68,7 +69,7 @@ export function SiteForm({ site }: { site?: Site }) {
     }
     showToast({ message: site ? 'Changes saved' : `${fields.name} added` });
     allowLeaving();
-    navigateBack();
+    leaveScreen();
   }
   const submit = useServerSubmit(form, saveSite, { already_exists: 'name' });
 

@@ -3,14 +3,13 @@ import {
   formatAllergens,
   listConvertibleUnits,
   STORAGE_NAMES,
-  UNIT_NAMES,
   type Batch,
   type CatalogItem,
 } from '@lidmark/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ItemPickerSheet } from '../catalog/ItemPickerSheet';
-import { ChipGroup, FormField, FormQuantityField, ListGroup, ListItem } from '../ui';
+import { FormField, FormQuantityField, ListGroup, ListItem, UnitRow } from '../ui';
 import { buildItemValues } from './prefill';
 import type { ReceiveFieldsProps } from './receiveSchema';
 
@@ -63,16 +62,10 @@ export function ItemFields({ form, deliveries, isItemFixed }: ItemFieldsProps) {
               />
             )}
             {units.length > 1 && (
-              <ListItem
-                title="Unit"
-                action={
-                  <ChipGroup
-                    accessibilityLabel="Unit"
-                    options={units.map((value) => ({ value, label: UNIT_NAMES[value] }))}
-                    value={unit}
-                    onChange={(value) => setValue('unit', value, { shouldDirty: true })}
-                  />
-                }
+              <UnitRow
+                units={units}
+                value={unit}
+                onChange={(value) => setValue('unit', value, { shouldDirty: true })}
               />
             )}
           </ListGroup>

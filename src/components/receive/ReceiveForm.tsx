@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listDeliveries, type AcceptedDelivery } from '@lidmark/domain';
-import { useNavigation } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +10,8 @@ import {
   AppText,
   Button,
   DiscardChangesSheet,
-  navigateBack,
   ScreenLayout,
+  useLeaveScreen,
   useUnsavedChangesGuard,
 } from '../ui';
 import { DeliveryCheckFields } from './DeliveryCheckFields';
@@ -44,7 +43,7 @@ interface ReceiveFormProps {
 
 export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProps) {
   const { replica } = useAppRuntime();
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const today = useToday();
   const schema = useMemo(() => createReceiveSchema(today), [today]);
   const form = useForm({
@@ -62,8 +61,7 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
 
   function leaveForm() {
     allowLeaving();
-    // The user may have left already, while the save waited for the printer.
-    if (navigation.isFocused()) navigateBack();
+    leaveScreen();
   }
 
   function submitForm(afterSave: 'leave' | 'next') {

@@ -10,8 +10,8 @@ import {
   FormSheet,
   ListGroup,
   ListItem,
-  navigateBack,
   SectionHeader,
+  useLeaveScreen,
 } from '../ui';
 import { AnonymiseSheet } from './AnonymiseSheet';
 import { TemporaryPasswordCard } from './TemporaryPasswordCard';
@@ -22,6 +22,7 @@ type Confirmation = 'reset' | 'status' | 'anonymise';
 export function MemberActions({ member }: { member: TeamMember }) {
   const user = useUser();
   const { updateMember, resetPassword } = useTeamActions();
+  const leaveScreen = useLeaveScreen();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const [issuedPassword, setIssuedPassword] = useState<IssuedPassword | null>(null);
   const { id, displayName } = member;
@@ -92,7 +93,7 @@ export function MemberActions({ member }: { member: TeamMember }) {
           userId={id}
           displayName={displayName}
           onClose={closeConfirmation}
-          onAnonymised={navigateBack}
+          onAnonymised={leaveScreen}
         />
       )}
       <FormSheet

@@ -116,6 +116,21 @@ test('proposes the quantity of the last delivery of a preselected item', async (
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('12');
 });
 
+test('proposes a new quantity when the item is changed before a quantity is typed', async () => {
+  const sugar = createSiteItem('Sugar', { unit: 'kg' });
+  const batches = [createSiteBatch(flour, DAY_MS, { source: 'delivery', quantity: 25 })];
+  const backend = createBackendWith({ items: [flour, sugar], batches });
+  await renderAppAs('staff', { backend, initialUrl: '/receive' });
+  await pressButton(/Choose an item/);
+  await pressButton(/^Flour/);
+  await pressByRole('radio', 'Tomorrow');
+
+  await pressButton(/^Flour/);
+  await pressButton(/^Sugar/);
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+});
+
 test('prints one label for each pack when asked', async () => {
   const app = await renderReceive();
   await pressByRole('switch', 'Print labels');

@@ -10,23 +10,25 @@ import { useState } from 'react';
 import { AccessGuard } from '../../../../src/components/app/AccessGuard';
 import { MemberForm } from '../../../../src/components/team/MemberForm';
 import { MemberLoader } from '../../../../src/components/team/MemberLoader';
-import { navigateBack } from '../../../../src/components/ui';
+import { useLeaveScreen } from '../../../../src/components/ui';
 import { useUser } from '../../../../src/hooks/useSession';
 import { useTeamActions } from '../../../../src/hooks/useTeamActions';
 import { showToast } from '../../../../src/utils/showToast';
 
 const TITLE = 'Edit user';
 
-function handleSaved() {
-  showToast({ message: 'Changes saved' });
-  navigateBack();
-}
-
 function EditMemberForm({ member }: { member: TeamMember }) {
   const user = useUser();
   const { updateMember } = useTeamActions();
+  const leaveScreen = useLeaveScreen();
   // The changes are relative to what the form first showed, not to a later refetch.
   const [initialFields] = useState(member);
+
+  function handleSaved() {
+    showToast({ message: 'Changes saved' });
+    leaveScreen();
+  }
+
   return (
     <AccessGuard isAllowed={(actor) => canEditMember(actor, member)}>
       <MemberForm
