@@ -1,5 +1,5 @@
 import { FormPasswordField, NEXT_FIELD_PROPS } from '../ui';
-import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
 import type { usePasswordChangeForm } from './usePasswordChangeForm';
 
 interface PasswordChangeFieldsProps extends ReturnType<typeof usePasswordChangeForm> {
@@ -20,12 +20,7 @@ export function PasswordChangeFields({
         {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormPasswordField
-        control={form.control}
-        name="newPassword"
-        {...NEW_PASSWORD_INPUT_PROPS}
-        onSubmitEditing={submit.submitForm}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmit={submit.submitForm} />
     </>
   );
 }

@@ -9,12 +9,12 @@ import { useServerSubmit } from '../app/useServerSubmit';
 import {
   AlertBanner,
   Button,
-  FormPasswordField,
   FormTextField,
   NEXT_FIELD_PROPS,
   ScreenLayout,
+  useHardwareBack,
 } from '../ui';
-import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
 
 interface ResetCodeFormProps {
   email: string;
@@ -45,6 +45,7 @@ export function ResetCodeForm({
     },
     { invalid_reset_code: 'code' },
   );
+  useHardwareBack(onBack);
 
   async function handleResend() {
     if (await runAction(() => onRequestCode(email))) {
@@ -74,12 +75,7 @@ export function ResetCodeForm({
         {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormPasswordField
-        control={form.control}
-        name="newPassword"
-        {...NEW_PASSWORD_INPUT_PROPS}
-        onSubmitEditing={submit.submitForm}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmit={submit.submitForm} />
       <Button label="Send a new code" variant="text" onPress={handleResend} />
     </ScreenLayout>
   );
