@@ -1,11 +1,14 @@
 import {
   compareKeys,
+  resolveCorrections,
   type Batch,
   type Pages,
   type PrintEntry,
   type ReadonlyRowMaps,
+  type RecordGroup,
   type ReportSource,
   type Row,
+  type SafetyRecord,
   type TableName,
   type TimeSpan,
 } from '@lidmark/domain';
@@ -53,6 +56,20 @@ function listPrints(batch: Batch, rows: ReadonlyRowMaps): (PrintEntry & { id: st
     }));
 }
 
+/** One group for each record. */
+function listRecordGroups(records: SafetyRecord[], span: TimeSpan): RecordGroup[] {
+  const resolvedById = new Map(
+    resolveCorrections(records).map((resolved) => [resolved.original.id, resolved]),
+  );
+  return selectInSpan(records, span, ({ at }) => at).map(({ id, at, correctsId, result }) => ({
+    at,
+    isCorrection: correctsId !== null,
+    latestResult: resolvedById.get(id)?.latest.result ?? result,
+    recordCount: 1,
+    correctionCount: resolvedById.get(id)?.corrections.length ?? 0,
+  }));
+}
+
 export function createReportSource(rows: ReadonlyRowMaps, siteId: string): ReportSource {
   function listRows<Table extends TableName>(table: Table): Row<Table>[] {
     return [...rows[table].values()].filter((row) => row.siteId === siteId);
@@ -64,6 +81,7 @@ export function createReportSource(rows: ReadonlyRowMaps, siteId: string): Repor
 
   return {
     readRecords: (span) => readSinglePage(records, span, ({ at }) => at),
+    readRecordGroups: async (span) => listRecordGroups(records, span),
     readCorrections: async (recordIds) =>
       records.filter(({ correctsId }) => correctsId !== null && recordIds.includes(correctsId)),
     readScheduledRecords: async (span) =>

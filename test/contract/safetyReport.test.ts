@@ -100,6 +100,25 @@ describeContract('the safety report', (contract) => {
     },
   );
 
+  test('counts a record with the result of the newest of its corrections', async () => {
+    const original = await seedCorrectedFail('2026-03-10T08:05Z');
+    await seedRecord('2026-03-10T08:10Z', {
+      correctsId: original.id,
+      correctionReason: 'Wrong fridge',
+      result: 'fail',
+    });
+
+    const { chart } = await fixture.readPreview('safety');
+
+    expect(chart.bars[9]).toMatchObject({ label: 'Tue 10 Mar', valueText: '0 of 1 passed' });
+  });
+
+  test('includes a correction in the row count of the preview', async () => {
+    await seedCorrectedFail('2026-03-10T08:05Z');
+
+    expect(await fixture.readPreview('safety')).toMatchObject({ rowCount: 2 });
+  });
+
   test('counts missed checks, but none on a closed day', async () => {
     const schedule = createTestSchedule(fixture.owner, '2026-03-27T00:00Z');
     const settings = createDefaultSiteSettings(fixture.site.id);

@@ -99,6 +99,18 @@ describe('the inspection pack', () => {
     ]);
   });
 
+  test('counts a fail that was corrected after the range as one record and no fail', async () => {
+    const original = createTestRecord(owner, '2026-12-10T08:00Z', { result: 'fail', note: 'x' });
+    const fields = { correctsId: original.id, correctionReason: 'Wrong probe' };
+    const corrections = ['2026-12-10T08:05Z', '2027-01-02T08:00Z'].map((time) =>
+      createTestRecord(owner, time, fields),
+    );
+
+    const text = await readPackText({ records: [original, ...corrections] });
+
+    expect(text).toMatch(/0 Fails 2 Corrections .* Records made: 1\./);
+  });
+
   test('lists an unfinished cooling log', async () => {
     const coolingLogs = [createUnfinishedCoolingLog(owner, '2026-12-10T14:00Z')];
 

@@ -8,7 +8,7 @@ import {
 import type { RecordType, SafetyRecord } from '../records/schema';
 import { getWorkingDate, getWorkingDayBounds, getWorkingDayRules } from '../records/workingDay';
 import type { DateRange } from './schema';
-import { toTimeSpan, type Pages, type ReportContext } from './source';
+import { toTimeSpan, type Pages, type RecordGroup, type ReportContext } from './source';
 
 const DAYS_PER_CHECK_PAGE = 14;
 
@@ -49,6 +49,17 @@ export async function* readRecordEntries({
 /** Returns the newest correction of the entry, or the entry itself. */
 export function getLatestRecord(entry: RecordEntry): SafetyRecord {
   return entry.corrections.at(-1) ?? entry;
+}
+
+/** A corrected observation counts once, with its latest result. `rows` also counts corrections. */
+export function countRecords(groups: RecordGroup[]) {
+  const counts = { rows: 0, pass: 0, fail: 0, corrections: 0 };
+  for (const { isCorrection, latestResult, recordCount, correctionCount } of groups) {
+    counts.rows += recordCount;
+    counts.corrections += correctionCount;
+    if (!isCorrection) counts[latestResult] += recordCount;
+  }
+  return counts;
 }
 
 export interface CheckDay {

@@ -12,13 +12,13 @@ import {
 } from './defineReport';
 import {
   countChecks,
-  getLatestRecord,
+  countRecords,
   readRecordEntries,
   REPORT_RECORD_TYPE_NAMES,
   type RecordEntry,
 } from './safetyEntries';
 import type { PreviewRow, ReportChart } from './schema';
-import { toTimeSpan, type Pages, type ReportContext } from './source';
+import { toTimeSpan, type ReportContext } from './source';
 import { chooseInterval, Timeline } from './Timeline';
 
 const MAX_NOTE_ITEM_COUNT = 5;
@@ -121,30 +121,20 @@ function describeClosedDays(closedDates: string[]) {
   return [{ title, detail: formatSample(texts, closedDates.length) }];
 }
 
-/** A corrected observation counts once, on its original day, with its latest result. */
-async function countResults(pages: Pages<RecordEntry>, context: ReportContext) {
-  const timeline = new Timeline(context, chooseInterval(context.range), 2);
-  const counts = { pass: 0, fail: 0 };
-  for await (const page of pages) {
-    for (const entry of page.filter(({ correctsId }) => correctsId === null)) {
-      const { result } = getLatestRecord(entry);
-      counts[result] += 1;
-      timeline.addAmount(entry.at, result === 'pass' ? 0 : 1, 1);
-    }
-  }
-  return { counts, timeline };
-}
-
-async function summarizeEntries(
-  pages: Pages<RecordEntry>,
-  context: ReportContext,
-): Promise<ReportSummary> {
-  // Concurrent, so that one pass computes while the other waits for the database.
-  const [{ counts, timeline }, checks] = await Promise.all([
-    countResults(pages, context),
+async function readSummary(context: ReportContext): Promise<ReportSummary & { rowCount: number }> {
+  const { source, range, site } = context;
+  const timeline = new Timeline(context, chooseInterval(range), 2);
+  const [groups, checks] = await Promise.all([
+    source.readRecordGroups(toTimeSpan(range, site), timeline.periodStarts),
     countChecks(context),
   ]);
+  const counts = countRecords(groups);
+  // A corrected observation stays on its original day.
+  for (const { at, isCorrection, latestResult, recordCount } of groups) {
+    if (!isCorrection) timeline.addAmount(at, latestResult === 'pass' ? 0 : 1, recordCount);
+  }
   return {
+    rowCount: counts.rows,
     figures: [
       {
         label: 'Pass rate',
@@ -167,5 +157,5 @@ export const safetyReport = defineReport({
   readEntries: readRecordEntries,
   listColumns,
   toPreviewRow,
-  summarizeEntries,
+  readSummary,
 });

@@ -73,6 +73,18 @@ export interface PrintGroup extends PrintAttributes {
   labelCount: number;
 }
 
+/** Records of one period that are counted alike. */
+export interface RecordGroup {
+  /** The time of the earliest record. */
+  at: number;
+  isCorrection: boolean;
+  /** The result of each record's newest correction, or its own without one. */
+  latestResult: SafetyRecord['result'];
+  recordCount: number;
+  /** The number of records, at any time, whose `correctsId` is one of these. */
+  correctionCount: number;
+}
+
 /**
  * One site's stored rows. The server and the fake each implement it, and every report rule is
  * written once on top of it. Batches with an `inheritedState` are left out.
@@ -80,6 +92,8 @@ export interface PrintGroup extends PrintAttributes {
 export interface ReportSource {
   /** By `at`. */
   readRecords(span: TimeSpan): Pages<SafetyRecord>;
+  /** Totals of the rows of `readRecords`. No group crosses one of the ascending `periodStarts`. */
+  readRecordGroups(span: TimeSpan, periodStarts: number[]): Promise<RecordGroup[]>;
   /** The records whose `correctsId` is one of `recordIds`. */
   readCorrections(recordIds: string[]): Promise<SafetyRecord[]>;
   /** By `scheduledAt`. */

@@ -7,7 +7,8 @@ export function isInstantColumn(column: PgColumn): boolean {
 
 /** Converts a `timestamptz` expression to epoch milliseconds. */
 export function toMilliseconds(expression: PgColumn | SQL): SQL {
-  return sql`round(extract(epoch from ${expression}) * 1000)`;
+  // `extract` computes in `numeric`, which is slower. A double holds every millisecond exactly.
+  return sql`round(date_part('epoch', ${expression}) * 1000)`;
 }
 
 /**

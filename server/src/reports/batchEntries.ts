@@ -1,9 +1,17 @@
-import { compareByTimeAndId, compareKeys, type ReportSource, type TimeSpan } from '@lidmark/domain';
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import {
+  compareByTimeAndId,
+  compareKeys,
+  type PrintEntry,
+  type ReportSource,
+  type TimeSpan,
+} from '@lidmark/domain';
+import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/database';
+import { buildJsonObject } from '../database/json';
 import { batches, batchEvents, items } from '../database/schema';
-import { isInSpan, readKeysetPages, type PageClauses } from './keysetPages';
+import { readKeysetPages, type PageClauses } from './keysetPages';
+import { buildPeriodIndex, isInSpan } from './timeExpressions';
 
 const parents = alias(batches, 'parents');
 
@@ -89,6 +97,18 @@ const PRINT_ATTRIBUTE_FIELDS = {
       and earlier.position < ${batchEvents.position})`,
 };
 
+const PRINT_FIELDS = {
+  ...BATCH_FIELDS,
+  ...EVENT_FIELDS,
+  ...PRINT_ATTRIBUTE_FIELDS,
+  copies: batchEvents.copies,
+  allergensSnapshot: batches.allergensSnapshot,
+  quantity: batches.quantity,
+  preparedAt: batches.preparedAt,
+  firstPreparedAt: batches.firstPreparedAt,
+  discardReason: batches.discardReason,
+} satisfies Record<keyof (PrintEntry & EventKey), PgColumn | SQL>;
+
 function joinPrintTables<Query extends PgSelect>(query: Query) {
   return query
     .innerJoin(batches, eq(batches.id, batchEvents.batchId))
@@ -96,24 +116,20 @@ function joinPrintTables<Query extends PgSelect>(query: Query) {
     .leftJoin(parents, eq(parents.id, batches.parentId));
 }
 
-function selectPrints(database: Database, siteId: string, { where, orderBy, limit }: PageClauses) {
+/** One JSON column a row, because Drizzle takes twice as long to map this many columns. */
+async function selectPrints(
+  database: Database,
+  siteId: string,
+  { where, orderBy, limit }: PageClauses,
+) {
   const query = database
-    .select({
-      ...BATCH_FIELDS,
-      ...EVENT_FIELDS,
-      ...PRINT_ATTRIBUTE_FIELDS,
-      copies: batchEvents.copies,
-      allergensSnapshot: batches.allergensSnapshot,
-      quantity: batches.quantity,
-      preparedAt: batches.preparedAt,
-      firstPreparedAt: batches.firstPreparedAt,
-      discardReason: batches.discardReason,
-    })
+    .select({ entry: sql<PrintEntry & EventKey>`${buildJsonObject(PRINT_FIELDS)}` })
     .from(batchEvents)
     .where(and(isSiteEvent(siteId, 'printed'), where))
     .orderBy(...orderBy)
     .limit(limit);
-  return joinPrintTables(query.$dynamic());
+  const rows = await joinPrintTables(query.$dynamic());
+  return rows.map(({ entry }) => entry);
 }
 
 function selectPrintGroups(
@@ -122,8 +138,7 @@ function selectPrintGroups(
   span: TimeSpan,
   periodStarts: number[],
 ) {
-  const thresholds = periodStarts.map((instant) => new Date(instant).toISOString());
-  const periodIndex = sql`width_bucket(${batchEvents.at}, ${sql.param(thresholds)}::timestamptz[])`;
+  const periodIndex = buildPeriodIndex(batchEvents.at, periodStarts);
   const query = database
     .select({
       ...PRINT_ATTRIBUTE_FIELDS,

@@ -1,12 +1,12 @@
 import type { Readable } from 'node:stream';
 import {
   countChecks,
+  countRecords,
   createCountFigure,
   formatCount,
   formatDateRange,
   formatShare,
-  getLatestRecord,
-  readRecordEntries,
+  toTimeSpan,
   type ReportContext,
 } from '@lidmark/domain';
 import type { Database } from '../database/database';
@@ -30,31 +30,23 @@ import {
 } from './inspectionSections';
 import { omitRoutineRecords } from './reportContext';
 
-async function countRecords(context: ReportContext) {
-  const counts = { records: 0, fails: 0, corrections: 0 };
-  for await (const page of readRecordEntries(context)) {
-    for (const entry of page.filter(({ correctsId }) => correctsId === null)) {
-      counts.records += 1;
-      counts.corrections += entry.corrections.length;
-      if (getLatestRecord(entry).result === 'fail') counts.fails += 1;
-    }
-  }
-  return counts;
-}
-
 async function drawSummary(writer: PdfWriter, context: ReportContext): Promise<void> {
-  const [checks, records] = await Promise.all([countChecks(context), countRecords(context)]);
+  const span = toTimeSpan(context.range, context.site);
+  const [checks, records] = await Promise.all([
+    countChecks(context),
+    context.source.readRecordGroups(span, [span.startsAt]).then(countRecords),
+  ]);
   drawFigures(writer, [
     { label: 'Completion rate', value: formatShare(checks.done, checks.expected), tone: 'neutral' },
     createCountFigure(checks.missed, 'Missed check', 'Missed checks', 'warning'),
     createCountFigure(checks.late, 'Late check', 'Late checks', 'warning'),
-    createCountFigure(records.fails, 'Fail', 'Fails', 'danger'),
+    createCountFigure(records.fail, 'Fail', 'Fails', 'danger'),
     createCountFigure(records.corrections, 'Correction', 'Corrections'),
   ]);
   const closedDayCount = checks.closedDates.length;
   const sentences = [
     `Scheduled checks done: ${checks.done} of ${checks.expected}.`,
-    `Records made: ${records.records}.`,
+    `Records made: ${records.pass + records.fail}.`,
     closedDayCount > 0 ? `The site was closed on ${formatCount(closedDayCount, 'day')}.` : '',
     `Times are site time (${context.site.timezone}).`,
   ];

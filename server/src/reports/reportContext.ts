@@ -17,7 +17,9 @@ import {
 } from '../database/schema';
 import { readRows } from '../sync/readRows';
 import { createBatchSource } from './batchEntries';
-import { isInSpan, readKeysetPages, type PageClauses } from './keysetPages';
+import { readKeysetPages, type PageClauses } from './keysetPages';
+import { selectRecordGroups } from './recordGroups';
+import { isInSpan } from './timeExpressions';
 
 /** A list has up to 500 lines. */
 const LISTS_PER_PAGE = 50;
@@ -54,6 +56,9 @@ function createReportSource(database: Database, siteId: string): ReportSource {
     ...createBatchSource(database, siteId),
 
     readRecords: createRecordReader(database, isSiteRecord),
+
+    readRecordGroups: (span, periodStarts) =>
+      selectRecordGroups(database, siteId, span, periodStarts),
 
     readCorrections: (recordIds) =>
       readRows(database, 'records', {
