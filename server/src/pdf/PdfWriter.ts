@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { formatCount, formatSiteTime, type Organization, type Site } from '@lidmark/domain';
-import PDFDocument from 'pdfkit';
 import { drawMark } from './drawMark';
 import { PDF_FONTS, toPrintableText } from './pdfFonts';
 import { PDF_COLORS, PDF_TEXT_STYLES, type PdfColor, type PdfText } from './pdfTheme';
+import { StyledDocument } from './StyledDocument';
 import { wrapText } from './wrapText';
 
 export const PAGE_MARGIN = 36;
@@ -12,7 +12,6 @@ const CONTENT_TOP = 72;
 const FOOTER_HEIGHT = 58;
 const MARK_SIZE = 22;
 const PAGE_NUMBER_WIDTH = 60;
-const MAX_CACHED_TEXT_COUNT = 2000;
 
 export interface Letterhead {
   organization: Pick<Organization, 'name' | 'licenceNumber'>;
@@ -46,18 +45,16 @@ function getTextOptions({ isUnique }: PdfText): PDFKit.Mixins.TextOptions {
 
 /** An A4 document that is drawn from top to bottom. It holds only its current page in memory. */
 export class PdfWriter {
-  readonly document: PDFKit.PDFDocument;
+  readonly document: StyledDocument;
   /** The top of the free space on the current page. */
   y = CONTENT_TOP;
   private pageCount = 0;
   /** The fill colour of the current page's graphics state. */
   private textColor: PdfColor | null = null;
-  /** Most cells of a long table repeat an earlier one. */
-  private readonly wrappedLinesCache = new Map<string, PdfText[]>();
 
   constructor(readonly options: PdfOptions) {
     const { title, subtitle, layout, letterhead } = options;
-    this.document = new PDFDocument({
+    this.document = new StyledDocument({
       size: 'A4',
       layout,
       margin: 0,
@@ -119,8 +116,8 @@ export class PdfWriter {
     let lineTop = y;
     for (const line of lines) {
       const { text, style = 'body', color = 'ink' } = line;
-      const { font, size, lineHeight } = PDF_TEXT_STYLES[style];
-      this.document.font(font).fontSize(size);
+      const { lineHeight } = PDF_TEXT_STYLES[style];
+      this.document.setTextStyle(style);
       if (color !== this.textColor) this.document.fillColor(PDF_COLORS[color]);
       this.textColor = color;
       const options = getTextOptions(line);
@@ -163,18 +160,11 @@ export class PdfWriter {
 
   private getWrappedLines(source: PdfText, width: number): PdfText[] {
     const { style = 'body', color, isUnique } = source;
-    const key = `${width} ${style} ${color} ${source.text}`;
-    const cachedLines = this.wrappedLinesCache.get(key);
-    if (cachedLines) return cachedLines;
-
-    const { font, size } = PDF_TEXT_STYLES[style];
-    this.document.font(font).fontSize(size);
-    const lines = wrapText(toPrintableText(source.text, font), width, (line) =>
-      this.document.widthOfString(line, getTextOptions(source)),
+    const options = getTextOptions(source);
+    this.document.setTextStyle(style);
+    return wrapText(toPrintableText(source.text, PDF_TEXT_STYLES[style].font), width, (line) =>
+      this.document.widthOfString(line, options),
     ).map((text) => ({ text, style, color, isUnique }));
-    if (this.wrappedLinesCache.size === MAX_CACHED_TEXT_COUNT) this.wrappedLinesCache.clear();
-    if (!isUnique) this.wrappedLinesCache.set(key, lines);
-    return lines;
   }
 
   private get footerTop(): number {

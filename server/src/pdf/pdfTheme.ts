@@ -26,9 +26,11 @@ export const PDF_TEXT_STYLES = {
   caption: { font: 'body', size: 8, lineHeight: 11 },
 } as const;
 
+export type PdfTextStyle = keyof typeof PDF_TEXT_STYLES;
+
 export interface PdfText {
   text: string;
-  style?: keyof typeof PDF_TEXT_STYLES;
+  style?: PdfTextStyle;
   color?: PdfColor;
   /** Set for a code that rarely occurs twice, such as a lot code. */
   isUnique?: boolean;
