@@ -6,6 +6,7 @@ import {
   type RouteName,
   type RouteOutput,
 } from '@lidmark/domain';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { NetworkError, type Api } from './Api';
 
 const JSON_TIMEOUT_MS = 20_000;
@@ -41,13 +42,27 @@ function buildRequest(route: RouteDefinition, body: unknown, accessToken?: strin
   };
 }
 
+/**
+ * Reads the body as a stream, which rejects when the connection fails. On Android, `arrayBuffer()`
+ * of Expo's fetch resolves with the bytes received so far, which would export a truncated report.
+ */
+async function readDownload(response: Response): Promise<Uint8Array> {
+  if (!response.body) throw new Error('response.body of a download is null');
+  const reader = response.body.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    chunks.push(result.value);
+  }
+  return concatBytes(...chunks);
+}
+
 async function readResponse(route: RouteDefinition, response: Response): Promise<unknown> {
   if (!response.ok) {
     // An error body in another format came from a proxy or a captive portal, and fails to parse.
     const { code, message } = errorBodySchema.parse(await response.json());
     throw new DomainError(code, message);
   }
-  return route.download ? new Uint8Array(await response.arrayBuffer()) : response.json();
+  return route.download ? readDownload(response) : response.json();
 }
 
 export function createHttpApi(baseUrl: string): Api {
