@@ -36,7 +36,7 @@ export default function SignInScreen() {
   const notice = submitError ?? (endReason && describeErrorCode(endReason));
 
   function handleForgotPassword() {
-    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
+    router.navigate({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
   }
 
   return (

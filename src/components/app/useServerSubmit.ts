@@ -1,5 +1,6 @@
 import { DomainError, type ErrorCode } from '@lidmark/domain';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { describeError } from '../../utils/describeError';
 import { usePressGuard } from '../ui/usePressGuard';
 
@@ -17,6 +18,8 @@ export function useServerSubmit<Values extends FieldValues, Output>(
       await sendValues(values);
     } catch (error) {
       const field = error instanceof DomainError ? fieldByErrorCode[error.code] : undefined;
+      // On a small phone, the keyboard leaves no room for the banner that shows `submitError`.
+      if (!field) Keyboard.dismiss();
       form.setError(field ?? 'root', { message: describeError(error) }, { shouldFocus: !!field });
     }
   }

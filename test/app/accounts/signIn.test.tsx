@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import {
   createTestBackend,
@@ -33,6 +34,15 @@ describe('Sign In', () => {
 
     expect(screen.getByText('The e-mail or password is wrong.')).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(COOK.email);
+  });
+
+  test('dismisses the keyboard after a refusal, so that the reason is in view', async () => {
+    await renderApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await submitSignIn({ ...COOK, password: 'wrong' });
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('shows an error under each empty field', async () => {
