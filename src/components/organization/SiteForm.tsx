@@ -107,8 +107,8 @@ export function SiteForm({ site }: { site?: Site }) {
       {site && dirtyFields.timezone && (
         <AlertBanner
           tone="warning"
-          title="Times will show in the new zone"
-          message="Labels that are already printed keep the old times, and checks fall due by the new clock. Past checks may show as missed, though their records are kept."
+          title="The new zone applies from now"
+          message="Earlier checks and records keep their times. Labels that are already printed keep the old use-by time."
         />
       )}
       {site && dirtyFields.currency && (

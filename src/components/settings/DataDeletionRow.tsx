@@ -48,7 +48,7 @@ export function DataDeletionRow() {
         isOpen={openSheet === 'request'}
         onClose={closeSheet}
         title="Request data deletion?"
-        message={`Your administrator will erase your name and e-mail and close your account. Your checks and batches are kept for inspections, under “${ANONYMOUS_NAME}”.`}
+        message={`Your name and e-mail will be erased and your account closed by your administrator. Your checks and batches are kept for inspections, under “${ANONYMOUS_NAME}”.`}
         confirmLabel="Send request"
         isDestructive
         onConfirm={() => sendChange('requestDataDeletion', 'Request sent to your administrator')}
