@@ -19,7 +19,7 @@ export interface SiteZone {
 }
 
 /** A binary search, since a checklist makes thousands of conversions without a JIT. */
-export function getUtcOffsetMs(instant: number, { utcOffsets }: SiteZone): number {
+function findOffsetIndex(instant: number, { utcOffsets }: SiteZone): number {
   let low = 0;
   let high = utcOffsets.length - 1;
   while (low < high) {
@@ -27,16 +27,21 @@ export function getUtcOffsetMs(instant: number, { utcOffsets }: SiteZone): numbe
     if ((utcOffsets[middle]?.from ?? Infinity) <= instant) low = middle;
     else high = middle - 1;
   }
-  return (utcOffsets[low]?.offsetMinutes ?? 0) * MINUTE_MS;
+  return low;
 }
 
-function toWallClock(instant: number, zone: SiteZone): Date {
-  return new UTCDateMini(instant + getUtcOffsetMs(instant, zone));
+export function getUtcOffsetMs(instant: number, zone: SiteZone): number {
+  return (zone.utcOffsets[findOffsetIndex(instant, zone)]?.offsetMinutes ?? 0) * MINUTE_MS;
+}
+
+/** Returns the instant at which UTC shows the time that the site shows at `instant`. */
+function toWallClock(instant: number, zone: SiteZone): number {
+  return instant + getUtcOffsetMs(instant, zone);
 }
 
 /** Formats `instant` in site time with a date-fns `pattern`. */
 export function formatSiteTime(instant: number, zone: SiteZone, pattern: string): string {
-  return format(toWallClock(instant, zone), pattern);
+  return format(new UTCDateMini(toWallClock(instant, zone)), pattern);
 }
 
 /** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
@@ -44,14 +49,26 @@ export function formatCalendarDate(date: string, pattern: string): string {
   return format(new UTCDateMini(Date.parse(date)), pattern);
 }
 
+function padDigits(value: number, digitCount = 2): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** Formats as `YYYY-MM-DD`, in about half the time of `toISOString`. */
+function formatUtcDate(instant: number): string {
+  const date = new Date(instant);
+  const year = padDigits(date.getUTCFullYear(), 4);
+  return `${year}-${padDigits(date.getUTCMonth() + 1)}-${padDigits(date.getUTCDate())}`;
+}
+
 /** Returns the site's calendar date at `instant` as `YYYY-MM-DD`. */
 export function getSiteDate(instant: number, zone: SiteZone): string {
-  return toWallClock(instant, zone).toISOString().slice(0, 10);
+  return formatUtcDate(toWallClock(instant, zone));
 }
 
 /** Returns the site's wall-clock time at `instant` as `HH:mm`. */
 export function getSiteTimeOfDay(instant: number, zone: SiteZone): string {
-  return toWallClock(instant, zone).toISOString().slice(11, 16);
+  const wallClock = new Date(toWallClock(instant, zone));
+  return `${padDigits(wallClock.getUTCHours())}:${padDigits(wallClock.getUTCMinutes())}`;
 }
 
 /**
@@ -60,16 +77,21 @@ export function getSiteTimeOfDay(instant: number, zone: SiteZone): string {
  */
 export function toInstant(date: string, timeOfDay: string, zone: SiteZone): number {
   const wallClock = Date.parse(`${date}T${timeOfDay}:00Z`);
-  const offsetBefore = getUtcOffsetMs(wallClock - DAY_MS, zone);
-  const offsetAfter = getUtcOffsetMs(wallClock + DAY_MS, zone);
-  const matchingOffset = [offsetBefore, offsetAfter].find(
-    (offset) => getUtcOffsetMs(wallClock - offset, zone) === offset,
-  );
-  return wallClock - (matchingOffset ?? offsetBefore);
+  let index = findOffsetIndex(wallClock - DAY_MS, zone);
+  let instant = wallClock - (zone.utcOffsets[index]?.offsetMinutes ?? 0) * MINUTE_MS;
+  // Changes of a site's time zone can put several transitions in one day. Only those up to
+  // `instant` count, so that a later one never moves an instant that has passed.
+  let next = zone.utcOffsets[++index];
+  while (next && next.from <= instant) {
+    const shiftedInstant = wallClock - next.offsetMinutes * MINUTE_MS;
+    if (shiftedInstant >= next.from) instant = shiftedInstant;
+    next = zone.utcOffsets[++index];
+  }
+  return instant;
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Returns the number of days from `fromDate` to `toDate`; negative when `toDate` is earlier. */
