@@ -1,9 +1,8 @@
-import { isManager } from '@lidmark/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { groupEntries, type QueuedChange } from '../services/sync/groupEntries';
+import type { QueuedChange } from '../services/sync/groupEntries';
 import { isPending, type QueueEntry } from '../services/sync/queueEntry';
-import { partitionPendingEntries } from '../services/sync/selectPush';
+import { createChangeSelector } from '../services/sync/selectChanges';
 import { canAuthorUpload, type PendingPhoto } from '../stores/photoUploads';
 import { listSenderIds } from '../stores/sync/QueuePusher';
 import { useAppRuntime } from './useAppRuntime';
@@ -35,10 +34,7 @@ function listSeparatePhotos(photos: readonly PendingPhoto[], entries: readonly Q
   return photos.filter(({ photoId }) => !attachedPhotoIds.has(photoId));
 }
 
-/**
- * The user's own changes, and their colleagues' pending ones at the user's sites. Only a manager
- * sees a colleague's held or rejected change, since nobody else can resolve it.
- */
+/** The unsent changes and photos that the user may see. */
 export function useQueuedChanges(): QueuedChanges {
   const { queue, session, photoUploads } = useAppRuntime();
   const { user, sites } = useAccount();
@@ -46,23 +42,17 @@ export function useQueuedChanges(): QueuedChanges {
   const photos = useStore(photoUploads.pendingPhotos, (state) => state.value);
   const accounts = useStore(session, (state) => state.accounts);
 
+  const senderIds = useMemo(() => listSenderIds({ accounts }), [accounts]);
+  const selectChanges = useMemo(
+    () => createChangeSelector({ user, sites }, senderIds),
+    [user, sites, senderIds],
+  );
+
   return useMemo(() => {
-    const isOwnSite = (siteId: string) => sites.some(({ id }) => id === siteId);
-    const isVisible = ({ author, mutation }: QueueEntry) =>
-      author.id === user.id || isOwnSite(mutation.siteId);
-    const canResolve = (entry: QueueEntry) =>
-      entry.author.id === user.id || (isManager(user) && isVisible(entry));
-    const senderIds = listSenderIds({ accounts });
-    const { sendable, held } = partitionPendingEntries(entries, senderIds);
-    const rejected = entries.filter(({ state }) => state.status === 'rejected');
+    const { sendable, held, rejected } = selectChanges(entries);
     const sendablePhotos = listSeparatePhotos(photos, entries).filter(
-      (photo) => isOwnSite(photo.siteId) && canAuthorUpload(accounts, photo),
+      (photo) => sites.some(({ id }) => id === photo.siteId) && canAuthorUpload(accounts, photo),
     );
-    return {
-      sendable: [...groupEntries(sendable.filter(isVisible)), ...sendablePhotos],
-      held: groupEntries(held.filter(canResolve)),
-      rejected: groupEntries(rejected.filter(canResolve)),
-      senderIds,
-    };
-  }, [entries, photos, accounts, user, sites]);
+    return { sendable: [...sendable, ...sendablePhotos], held, rejected, senderIds };
+  }, [selectChanges, entries, photos, accounts, sites, senderIds]);
 }

@@ -7,7 +7,6 @@ export * from './foldEvents';
 export * from './schema';
 export * from './status';
 export * from './successorMutations';
-export * from './itemGroups';
 export * from './labelContent';
 export * from './routes';
 export * from './actions';

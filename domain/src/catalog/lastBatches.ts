@@ -1,6 +1,5 @@
-import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
-import { canConvertUnit, memoizeByIdentity, type Unit } from '../common';
+import { canConvertUnit, memoizeByIdentity, memoizeIncrementally, type Unit } from '../common';
 import type { CatalogItem, ItemFields } from './schema';
 
 export interface PrintAmount {
@@ -26,29 +25,34 @@ function isFreshPrep(batch: Batch): boolean {
   return batch.source === 'prep' && batch.parentId === null && batch.discardReason !== 'misprint';
 }
 
-const findLastBatch = memoizeByIdentity(({ openBatches, closedBatches }: BatchGroup) => {
-  let lastBatch: Batch | null = null;
-  for (const batch of closedBatches.concat(openBatches).filter(isFreshPrep)) {
-    if (!lastBatch || batch.createdAt >= lastBatch.createdAt) lastBatch = batch;
-  }
-  return lastBatch;
-});
-
 /** The newest prepared batch of each item, by item id. */
-type LastBatches = Pick<ReadonlyMap<string, Batch>, 'get'>;
+type LastBatches = ReadonlyMap<string, Batch>;
 
-/** Memoized on the identity of `batches`. An item's batches are searched only when it is read. */
-export const getLastBatches = memoizeByIdentity(
-  (batches: ReadonlyMap<string, Batch>): LastBatches => {
-    const groupsByItemId = groupBatchesByItem(batches);
-    return {
-      get(itemId) {
-        const group = groupsByItemId.get(itemId);
-        return (group && findLastBatch(group)) ?? undefined;
-      },
-    };
+function putNewerBatches(lastBatches: Map<string, Batch>, batches: readonly Batch[]): LastBatches {
+  batches.forEach((batch) => {
+    if (!isFreshPrep(batch)) return;
+    const lastBatch = lastBatches.get(batch.itemId);
+    if (!lastBatch || batch.createdAt >= lastBatch.createdAt) lastBatches.set(batch.itemId, batch);
+  });
+  return lastBatches;
+}
+
+export const getLastBatches = memoizeIncrementally<Batch, LastBatches>({
+  calculate: (batches) => putNewerBatches(new Map(), batches),
+  update(previous, { removedRows, addedRows }) {
+    const removedLastBatches = [...removedRows].filter(
+      (batch) => previous.get(batch.itemId) === batch,
+    );
+    const lastBatches = new Map(previous);
+    for (const { itemId } of removedLastBatches) lastBatches.delete(itemId);
+    putNewerBatches(lastBatches, addedRows);
+    // Without a replacement that is as new, an item's last batch could be any row of the table.
+    const isComplete = removedLastBatches.every(
+      ({ itemId, createdAt }) => (lastBatches.get(itemId)?.createdAt ?? -Infinity) >= createdAt,
+    );
+    return isComplete ? lastBatches : null;
   },
-);
+});
 
 /** The amount of `lastBatch`, or a default when there is none or its unit no longer converts. */
 export function getUsualAmount(

@@ -35,7 +35,7 @@ const UNIT_DEFINITIONS: Record<Unit, { dimension: string; baseAmount: number }> 
 };
 
 export function canConvertUnit(from: Unit, to: Unit): boolean {
-  return from === to || UNIT_DEFINITIONS[from].dimension === UNIT_DEFINITIONS[to].dimension;
+  return UNIT_DEFINITIONS[from].dimension === UNIT_DEFINITIONS[to].dimension;
 }
 
 export function listConvertibleUnits(unit: Unit): Unit[] {

@@ -1,7 +1,6 @@
-import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch, BatchEvent, FinalState } from '../batches/schema';
 import { getFinalState, isBatchOpen } from '../batches/status';
-import { deriveId, memoizeByIdentity } from '../common';
+import { createRowFilter, deriveId } from '../common';
 import type { MutationIntent } from '../mutations/definitions';
 
 type BatchMap = ReadonlyMap<string, Batch>;
@@ -69,19 +68,21 @@ function findLabelNotice(batch: Batch, userId: string): Notice | null {
   return notice;
 }
 
-/** The few batches of an item that can have a notice for any user. */
-const listNoticeCandidates = memoizeByIdentity(({ openBatches, closedBatches }: BatchGroup) => [
-  ...openBatches.filter((batch) => batch.events.some((event) => findLabelFault(batch, event))),
-  ...closedBatches.filter(
-    ({ replacedById, events }) =>
-      replacedById !== null || events.some((event) => event.isSuperseded),
-  ),
-]);
+/** True for the few batches that can have a notice for any user. */
+function isNoticeCandidate(batch: Batch): boolean {
+  const { events } = batch;
+  if (!isBatchOpen(batch)) {
+    return batch.replacedById !== null || events.some((event) => event.isSuperseded);
+  }
+  return events.some((event) => findLabelFault(batch, event));
+}
+
+const listNoticeCandidates = createRowFilter(isNoticeCandidate);
 
 /** Lists the notices of `userId` among the synced batches, newest first. */
 export function listNotices(batches: BatchMap, userId: string): Notice[] {
   const notices: Notice[] = [];
-  for (const batch of [...groupBatchesByItem(batches).values()].flatMap(listNoticeCandidates)) {
+  for (const batch of listNoticeCandidates(batches)) {
     // Only a final state can supersede an event, and only food in stock needs a right label.
     if (isBatchOpen(batch)) {
       const notice = findLabelNotice(batch, userId);

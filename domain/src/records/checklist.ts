@@ -48,42 +48,56 @@ function getPendingStatus(occurrence: CheckOccurrence, now: number): CheckStatus
   return now >= occurrence.overdueAt ? 'overdue' : 'due';
 }
 
-function sortChecks(checks: Check[]): Check[] {
-  return checks
-    .map((check) => ({ check, targetKey: toSearchKey(check.target) }))
+function sortOccurrences(occurrences: CheckOccurrence[]): CheckOccurrence[] {
+  return occurrences
+    .map((occurrence) => ({ occurrence, targetKey: toSearchKey(occurrence.target) }))
     .sort(
       (left, right) =>
-        left.check.scheduledAt - right.check.scheduledAt ||
+        left.occurrence.scheduledAt - right.occurrence.scheduledAt ||
         compareKeys(left.targetKey, right.targetKey) ||
-        compareKeys(left.check.key, right.check.key),
+        compareKeys(left.occurrence.key, right.occurrence.key),
     )
-    .map(({ check }) => check);
+    .map(({ occurrence }) => occurrence);
 }
 
-/** Lists checks by time, then target. A closed day has only the checks that were done anyway. */
-export function listChecks(query: ChecklistQuery): Check[] {
-  const { settings, zone, fromDate, toDate, now } = query;
-  const rules = getWorkingDayRules(settings, zone);
+/** Lists the occurrences of every schedule by time, then target, closed days included. */
+export function listAllOccurrences(
+  query: Omit<ChecklistQuery, 'records' | 'now'>,
+): CheckOccurrence[] {
+  const rules = getWorkingDayRules(query.settings, query.zone);
   const schedules = [...query.schedules];
-  const closedDates = new Set(settings.closedDates);
-  const recordsByKey = mapRecordsByOccurrence(query.records);
-  const checks: Check[] = [];
-
-  for (let date = fromDate; date <= toDate; date = addCalendarDays(date, 1)) {
-    const occurrences = schedules.flatMap((schedule) => listOccurrences(schedule, date, rules));
-    for (const occurrence of occurrences) {
-      const record = recordsByKey.get(occurrence.key) ?? null;
-      if (!record && closedDates.has(date)) continue;
-      checks.push({
-        record,
-        status: record ? 'done' : getPendingStatus(occurrence, now),
-        isLate: record !== null && record.original.at >= occurrence.overdueAt,
-        // Last, because V8 is several times slower when keys follow a spread.
-        ...occurrence,
-      });
-    }
+  const occurrences: CheckOccurrence[] = [];
+  for (let date = query.fromDate; date <= query.toDate; date = addCalendarDays(date, 1)) {
+    for (const schedule of schedules) occurrences.push(...listOccurrences(schedule, date, rules));
   }
-  return sortChecks(checks);
+  return sortOccurrences(occurrences);
+}
+
+/** Keeps the order of `occurrences`. A closed day has only the checks that were done anyway. */
+export function resolveChecks(
+  occurrences: readonly CheckOccurrence[],
+  { records, settings, now }: Pick<ChecklistQuery, 'records' | 'settings' | 'now'>,
+): Check[] {
+  const closedDates = new Set(settings.closedDates);
+  const recordsByKey = mapRecordsByOccurrence(records);
+  const checks: Check[] = [];
+  for (const occurrence of occurrences) {
+    const record = recordsByKey.get(occurrence.key) ?? null;
+    if (!record && closedDates.has(occurrence.workingDate)) continue;
+    checks.push({
+      record,
+      status: record ? 'done' : getPendingStatus(occurrence, now),
+      isLate: record !== null && record.original.at >= occurrence.overdueAt,
+      // Last, because V8 is several times slower when keys follow a spread.
+      ...occurrence,
+    });
+  }
+  return checks;
+}
+
+/** Lists checks by time, then target. */
+export function listChecks(query: ChecklistQuery): Check[] {
+  return resolveChecks(listAllOccurrences(query), query);
 }
 
 export function isCheckOpen({ status }: Check): boolean {

@@ -9,8 +9,9 @@ import {
   STORAGE_TYPES,
   toSearchKey,
 } from '../common';
-import { calculateItemStock, type ItemStock } from './itemStock';
-import { compareByFirstExpiry, STOCK_STATUS_FILTERS, type StockSummary } from './summary';
+import { calculateItemStock, type ItemStock, type StockGroup } from './itemStock';
+import { compareByFirstExpiry } from './snapshot';
+import { STOCK_STATUS_FILTERS, type StockSummary } from './summary';
 
 export const STOCK_FILTERS = ['all', ...STOCK_STATUS_FILTERS, ...STORAGE_TYPES] as const;
 export type StockFilter = (typeof STOCK_FILTERS)[number];
@@ -19,59 +20,63 @@ export type StockFilter = (typeof STOCK_FILTERS)[number];
 const getSearchKey = memoizeByIdentity((item: CatalogItem) => toSearchKey(item.name));
 
 /** Keeps the items with a matching batch, and totals only those batches. */
-function narrowStocks(
-  { groupsByItemId, now }: StockSummary,
-  stocks: readonly ItemStock[],
+function narrowGroups(
+  groups: readonly StockGroup[],
+  now: number,
   isMatch: (batch: Batch) => boolean,
-): ItemStock[] {
-  const narrowedStocks: ItemStock[] = [];
-  for (const stock of stocks) {
-    const batches = groupsByItemId.get(stock.item.id)?.openBatches ?? [];
-    const matches = batches.filter(isMatch);
-    if (matches.length === 0) continue;
-    narrowedStocks.push(
-      matches.length === batches.length
-        ? stock
-        : { ...calculateItemStock(stock.item, matches, now), isLow: stock.isLow },
-    );
+): StockGroup[] {
+  const narrowedGroups: StockGroup[] = [];
+  for (const group of groups) {
+    const openBatches = group.openBatches.filter(isMatch);
+    if (openBatches.length === 0) continue;
+    if (openBatches.length === group.openBatches.length) {
+      narrowedGroups.push(group);
+    } else {
+      const { item, isLow } = group.stock;
+      const stock = { ...calculateItemStock(item, openBatches, now), isLow };
+      narrowedGroups.push({ stock, openBatches });
+    }
   }
-  return narrowedStocks;
+  return narrowedGroups;
 }
 
-function listExpiringStocks(summary: StockSummary, latestExpiry: number): ItemStock[] {
-  return narrowStocks(
-    summary,
-    summary.stocks.filter((stock) => stock.nextExpiresAt <= latestExpiry),
-    (batch) => batch.expiresAt <= latestExpiry && getBatchStatus(batch, summary.now) === 'active',
+function listExpiringGroups({ groups, now }: StockSummary, latestExpiry: number): StockGroup[] {
+  return narrowGroups(
+    groups.filter(({ stock }) => stock.nextExpiresAt <= latestExpiry),
+    now,
+    (batch) => batch.expiresAt <= latestExpiry && getBatchStatus(batch, now) === 'active',
   ).sort(compareByFirstExpiry);
 }
 
-/** An expiry or storage filter applies to batches, so each row totals only its matching batches. */
-export function filterStock(summary: StockSummary, filter: StockFilter): readonly ItemStock[] {
-  const { stocks, now, endOfToday } = summary;
+function filterGroups(summary: StockSummary, filter: Exclude<StockFilter, 'all'>): StockGroup[] {
+  const { groups, now, endOfToday } = summary;
   switch (filter) {
-    case 'all':
-      return stocks;
     case 'low':
-      return stocks.filter((stock) => stock.isLow);
+      return groups.filter(({ stock }) => stock.isLow);
     case 'expiringToday':
-      return listExpiringStocks(summary, endOfToday);
+      return listExpiringGroups(summary, endOfToday);
     case 'within24h':
-      return listExpiringStocks(summary, now + DAY_MS);
+      return listExpiringGroups(summary, now + DAY_MS);
     case 'expired':
-      return narrowStocks(
-        summary,
-        stocks.filter((stock) => stock.expiredCount > 0),
+      return narrowGroups(
+        groups.filter(({ stock }) => stock.expiredCount > 0),
+        now,
         (batch) => getBatchStatus(batch, now) === 'expired',
       );
     default:
       return [
-        ...narrowStocks(summary, stocks, (batch) => batch.storage === filter),
-        ...stocks.filter(
-          ({ item, firstExpiresAt }) => firstExpiresAt === Infinity && item.storage === filter,
+        ...narrowGroups(groups, now, (batch) => batch.storage === filter),
+        ...groups.filter(
+          ({ stock, openBatches }) => openBatches.length === 0 && stock.item.storage === filter,
         ),
       ].sort(compareByFirstExpiry);
   }
+}
+
+/** An expiry or storage filter applies to batches, so each row totals only its matching batches. */
+export function filterStock(summary: StockSummary, filter: StockFilter): readonly ItemStock[] {
+  if (filter === 'all') return summary.stocks;
+  return filterGroups(summary, filter).map(({ stock }) => stock);
 }
 
 /** Ignores accents, case and word order, and keeps the order of `stocks`. */

@@ -1,4 +1,3 @@
-import type { BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
 import { listMissingAllergens } from '../batches/status';
 import type { CatalogItem } from '../catalog/schema';
@@ -38,82 +37,106 @@ export function getActiveThreshold(item: CatalogItem): number | null {
   return isInCatalog(item) ? item.lowStockThreshold : null;
 }
 
-/** `openBatches` must all belong to `item`. */
-export function calculateItemStock(
-  item: CatalogItem,
-  openBatches: readonly Batch[],
-  now: number,
-): ItemStock {
-  const { allergens, unit: itemUnit } = item;
-  const allergenCount = allergens.length;
-  const unitAmount = toBaseAmount(1, itemUnit);
-  let baseAmount = 0;
-  let expiredCount = 0;
-  let unconvertibleCount = 0;
-  let mislabelledCount = 0;
-  let nextExpiresAt = Infinity;
-  let firstExpiresAt = Infinity;
+/** An item's totals, with the batches that they cover. */
+export interface StockGroup {
+  stock: ItemStock;
+  /** In no particular order. */
+  openBatches: Batch[];
+}
 
-  // This loop runs for every open batch at start, without a JIT on the phone. For the
-  // usual batch, which has its item's unit and allergens, it avoids iterators and function calls.
-  for (let index = 0; index < openBatches.length; index += 1) {
-    const batch = openBatches[index] as Batch;
-    const { expiresAt, unit, allergensSnapshot } = batch;
-
-    let matchCount = 0;
-    while (matchCount < allergenCount && allergens[matchCount] === allergensSnapshot[matchCount]) {
-      matchCount += 1;
-    }
-    if (matchCount < allergenCount && listMissingAllergens(batch, item).length > 0) {
-      mislabelledCount += 1;
-    }
-
-    if (expiresAt < firstExpiresAt) firstExpiresAt = expiresAt;
-    if (now > expiresAt || batch.status === 'expired') {
-      expiredCount += 1;
-      continue;
-    }
-    if (expiresAt < nextExpiresAt) nextExpiresAt = expiresAt;
-    if (unit === itemUnit) baseAmount += Math.round(batch.remaining * unitAmount);
-    else if (canConvertUnit(unit, itemUnit)) baseAmount += toBaseAmount(batch.remaining, unit);
-    else unconvertibleCount += 1;
-  }
-
-  const threshold = getActiveThreshold(item);
+/** It repeats the item's fields, so that adding a batch reads one object. */
+function createTotals(item: CatalogItem) {
   return {
+    openBatches: [] as Batch[],
+    allergens: item.allergens,
+    unit: item.unit,
+    unitAmount: toBaseAmount(1, item.unit),
+    baseAmount: 0,
+    firstExpiresAt: Infinity,
+    nextExpiresAt: Infinity,
+    expiredCount: 0,
+    unconvertibleCount: 0,
+    mislabelledCount: 0,
     item,
-    quantity: fromBaseAmount(baseAmount, item.unit),
-    isLow: threshold !== null && baseAmount < toBaseAmount(threshold, item.unit),
-    activeCount: openBatches.length - expiredCount,
-    expiredCount,
-    unconvertibleCount,
-    mislabelledCount,
-    nextExpiresAt,
-    firstExpiresAt,
   };
 }
 
-const lastResultsByItem = new WeakMap<
-  CatalogItem,
-  { openBatches: readonly Batch[]; now: number; stock: ItemStock }
->();
+type Totals = ReturnType<typeof createTotals>;
 
-const NO_BATCHES: readonly Batch[] = [];
+// This loop runs for every batch at start, without a JIT on the phone. For the usual batch, which
+// has its item's unit and allergens, it avoids iterators and calls to the domain's functions.
+function addBatches(totalsByItemId: Map<string, Totals>, batches: readonly Batch[], now: number) {
+  const batchCount = batches.length;
+  for (let index = 0; index < batchCount; index += 1) {
+    const batch = batches[index] as Batch;
+    const totals = batch.closedAt === null && totalsByItemId.get(batch.itemId);
+    if (!totals) continue;
+    const { expiresAt, unit, allergensSnapshot } = batch;
+    const { allergens } = totals;
+    totals.openBatches.push(batch);
+
+    let unmatchedIndex = allergens.length - 1;
+    while (unmatchedIndex >= 0 && allergens[unmatchedIndex] === allergensSnapshot[unmatchedIndex]) {
+      unmatchedIndex -= 1;
+    }
+    if (unmatchedIndex >= 0 && listMissingAllergens(batch, totals.item).length > 0) {
+      totals.mislabelledCount += 1;
+    }
+
+    if (expiresAt < totals.firstExpiresAt) totals.firstExpiresAt = expiresAt;
+    if (now > expiresAt || batch.status === 'expired') {
+      totals.expiredCount += 1;
+      continue;
+    }
+    if (expiresAt < totals.nextExpiresAt) totals.nextExpiresAt = expiresAt;
+    if (unit === totals.unit) {
+      totals.baseAmount += Math.round(batch.remaining * totals.unitAmount);
+    } else if (canConvertUnit(unit, totals.unit)) {
+      totals.baseAmount += toBaseAmount(batch.remaining, unit);
+    } else {
+      totals.unconvertibleCount += 1;
+    }
+  }
+}
+
+function toStockGroup(totals: Totals): StockGroup {
+  const { item, unit, openBatches, baseAmount, expiredCount } = totals;
+  const threshold = getActiveThreshold(item);
+  const stock = {
+    item,
+    quantity: fromBaseAmount(baseAmount, unit),
+    isLow: threshold !== null && baseAmount < toBaseAmount(threshold, unit),
+    activeCount: openBatches.length - expiredCount,
+    expiredCount,
+    unconvertibleCount: totals.unconvertibleCount,
+    mislabelledCount: totals.mislabelledCount,
+    nextExpiresAt: totals.nextExpiresAt,
+    firstExpiresAt: totals.firstExpiresAt,
+  };
+  return { stock, openBatches };
+}
 
 /**
- * `calculateItemStock`, memoized per item: a mutation replaces only the rows that it changes, and
- * time changes the result only when it passes the item's next expiry.
+ * Returns a group for each of `items`, ignoring closed batches and those of other items. It reads
+ * `batches` once and in order, since reading them item by item misses the CPU's cache.
  */
-export function getItemStock(
+export function calculateStockGroups(
+  items: readonly CatalogItem[],
+  batches: readonly Batch[],
+  now: number,
+): StockGroup[] {
+  const totalsByItemId = new Map<string, Totals>();
+  items.forEach((item) => totalsByItemId.set(item.id, createTotals(item)));
+  addBatches(totalsByItemId, batches, now);
+  return [...totalsByItemId.values()].map(toStockGroup);
+}
+
+export function calculateItemStock(
   item: CatalogItem,
-  group: BatchGroup | undefined,
+  batches: readonly Batch[],
   now: number,
 ): ItemStock {
-  const openBatches = group?.openBatches ?? NO_BATCHES;
-  const last = lastResultsByItem.get(item);
-  const isCurrent = last !== undefined && now >= last.now && now <= last.stock.nextExpiresAt;
-  if (isCurrent && last.openBatches === openBatches) return last.stock;
-  const stock = calculateItemStock(item, openBatches, now);
-  lastResultsByItem.set(item, { openBatches, now, stock });
-  return stock;
+  const totals = createTotals(item);
+  addBatches(new Map([[item.id, totals]]), batches, now);
+  return toStockGroup(totals).stock;
 }

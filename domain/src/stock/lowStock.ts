@@ -1,7 +1,11 @@
-import { groupBatchesByItem } from '../batches/itemGroups';
 import type { CatalogItem } from '../catalog/schema';
 import { compareKeys, toBaseAmount, toSearchKey } from '../common';
-import { getActiveThreshold, getItemStock, type ItemStock, type StockRows } from './itemStock';
+import {
+  calculateStockGroups,
+  getActiveThreshold,
+  type ItemStock,
+  type StockRows,
+} from './itemStock';
 
 export interface LowStockItem {
   item: CatalogItem;
@@ -20,12 +24,10 @@ export function calculateShortfall({ item, quantity }: ItemStock): number {
 
 /** Lists the items below their threshold in name order. Custom and archived items are never low. */
 export function listLowStockItems({ items, batches }: StockRows, now: number): LowStockItem[] {
-  const groupsByItemId = groupBatchesByItem(batches);
-  return [...items.values()]
-    .filter((item) => getActiveThreshold(item) !== null)
-    .map((item) => getItemStock(item, groupsByItemId.get(item.id), now))
-    .filter((stock) => stock.isLow)
-    .map((stock) => ({ stock, nameKey: toSearchKey(stock.item.name) }))
+  const watchedItems = [...items.values()].filter((item) => getActiveThreshold(item) !== null);
+  return calculateStockGroups(watchedItems, [...batches.values()], now)
+    .filter(({ stock }) => stock.isLow)
+    .map(({ stock }) => ({ stock, nameKey: toSearchKey(stock.item.name) }))
     .sort((left, right) => compareKeys(left.nameKey, right.nameKey))
     .map(({ stock }) => ({
       item: stock.item,

@@ -1,4 +1,3 @@
-import { groupBatchesByItem, type BatchGroup } from '../batches/itemGroups';
 import type { Batch } from '../batches/schema';
 import { getBatchStatus } from '../batches/status';
 import {
@@ -9,78 +8,59 @@ import {
   selectFirst,
   type SiteZone,
 } from '../common';
-import { getItemStock, type ItemStock, type StockRows } from './itemStock';
+import type { ItemStock, StockRows } from './itemStock';
+import { takeStockSnapshot, type StockSnapshot } from './snapshot';
 
 export const STOCK_STATUS_FILTERS = ['expiringToday', 'within24h', 'expired', 'low'] as const;
 export type StockStatusFilter = (typeof STOCK_STATUS_FILTERS)[number];
 
-export interface StockSummary {
-  now: number;
+export interface StockSummary extends StockSnapshot {
   /** The last millisecond of today in site time. */
   endOfToday: number;
-  /** Every item that has an open batch or is low: earliest expiry first, then by name. */
+  /** The stock of each of `groups`. */
   stocks: readonly ItemStock[];
-  groupsByItemId: ReadonlyMap<string, BatchGroup>;
   /** The number of items that each filter lists. */
   itemCounts: Record<StockStatusFilter, number>;
   expiredBatchCount: number;
   mislabelledBatchCount: number;
 }
 
-export function compareByFirstExpiry(left: ItemStock, right: ItemStock): number {
-  if (left.firstExpiresAt === right.firstExpiresAt) {
-    return compareKeys(left.item.name, right.item.name);
-  }
-  return left.firstExpiresAt < right.firstExpiresAt ? -1 : 1;
-}
-
-function buildSummary({ items, batches }: StockRows, now: number, zone: SiteZone): StockSummary {
-  const endOfToday = getEndOfDay(getSiteDate(now, zone), zone);
-  const groupsByItemId = groupBatchesByItem(batches);
-  const stocks: ItemStock[] = [];
+function buildSummary(snapshot: StockSnapshot, endOfToday: number): StockSummary {
+  const stocks = snapshot.groups.map(({ stock }) => stock);
+  const endOf24Hours = snapshot.now + DAY_MS;
   const itemCounts = { expiringToday: 0, within24h: 0, expired: 0, low: 0 };
   let expiredBatchCount = 0;
   let mislabelledBatchCount = 0;
 
-  items.forEach((item) => {
-    const stock = getItemStock(item, groupsByItemId.get(item.id), now);
-    if (stock.activeCount + stock.expiredCount === 0 && !stock.isLow) return;
-    stocks.push(stock);
-    if (stock.nextExpiresAt <= endOfToday) itemCounts.expiringToday += 1;
-    if (stock.nextExpiresAt <= now + DAY_MS) itemCounts.within24h += 1;
-    if (stock.expiredCount > 0) itemCounts.expired += 1;
-    if (stock.isLow) itemCounts.low += 1;
-    expiredBatchCount += stock.expiredCount;
-    mislabelledBatchCount += stock.mislabelledCount;
+  stocks.forEach(({ nextExpiresAt, isLow, expiredCount, mislabelledCount }) => {
+    if (nextExpiresAt <= endOfToday) itemCounts.expiringToday += 1;
+    if (nextExpiresAt <= endOf24Hours) itemCounts.within24h += 1;
+    if (expiredCount > 0) itemCounts.expired += 1;
+    if (isLow) itemCounts.low += 1;
+    expiredBatchCount += expiredCount;
+    mislabelledBatchCount += mislabelledCount;
   });
-
-  return {
-    now,
-    endOfToday,
-    stocks: stocks.sort(compareByFirstExpiry),
-    groupsByItemId,
-    itemCounts,
-    expiredBatchCount,
-    mislabelledBatchCount,
-  };
+  return { ...snapshot, endOfToday, stocks, itemCounts, expiredBatchCount, mislabelledBatchCount };
 }
 
-const lastResultsByTable = new WeakMap<
-  StockRows['batches'],
-  { items: StockRows['items']; zone: SiteZone; summary: StockSummary }
->();
+/** It affects only the time that the next summary takes. */
+let lastSummary: StockSummary | undefined;
 
 /**
- * Derives everything that Home and Stock show, in time linear in the number of batches. Memoized on
- * the identity of the tables, so that both tabs share one result.
+ * Derives everything that Home and Stock show. Both tabs share one result, and after a mutation or
+ * a tick only the affected items are recalculated.
  */
 export function summarizeStock(rows: StockRows, now: number, zone: SiteZone): StockSummary {
-  const { items, batches } = rows;
-  const last = lastResultsByTable.get(batches);
-  if (last?.items === items && last.zone === zone && last.summary.now === now) return last.summary;
-  const summary = buildSummary(rows, now, zone);
-  lastResultsByTable.set(batches, { items, zone, summary });
-  return summary;
+  const endOfToday = getEndOfDay(getSiteDate(now, zone), zone);
+  if (
+    lastSummary?.items !== rows.items ||
+    lastSummary.batches !== rows.batches ||
+    lastSummary.now !== now ||
+    lastSummary.endOfToday !== endOfToday
+  ) {
+    lastSummary = buildSummary(takeStockSnapshot(rows, now, lastSummary), endOfToday);
+  }
+  return lastSummary;
 }
 
 export function sortByExpiry(batches: readonly Batch[]): Batch[] {
@@ -93,11 +73,11 @@ export function sortByExpiry(batches: readonly Batch[]): Batch[] {
 export function listUseFirstBatches(summary: StockSummary, limit: number): Batch[] {
   // Those batches can belong only to the `limit` items whose next expiry is earliest.
   const candidates = selectFirst(
-    summary.stocks.filter((stock) => stock.activeCount > 0),
+    summary.groups.filter(({ stock }) => stock.activeCount > 0),
     limit,
-    (left, right) => left.nextExpiresAt - right.nextExpiresAt,
+    (left, right) => left.stock.nextExpiresAt - right.stock.nextExpiresAt,
   )
-    .flatMap((stock) => summary.groupsByItemId.get(stock.item.id)?.openBatches ?? [])
+    .flatMap(({ openBatches }) => openBatches)
     .filter((batch) => getBatchStatus(batch, summary.now) === 'active');
   return sortByExpiry(candidates).slice(0, limit);
 }

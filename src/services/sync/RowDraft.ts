@@ -1,5 +1,6 @@
 import {
   applyMutation,
+  RowTable,
   TABLE_NAMES,
   type Actor,
   type Mutation,
@@ -10,7 +11,6 @@ import {
   type SiteZone,
   type TableName,
 } from '@lidmark/domain';
-import { RowTable } from './RowTable';
 
 /**
  * Copy-on-write changes to row maps. An untouched table keeps its identity, so that selectors

@@ -7,22 +7,31 @@ export interface QueuedChange {
   printEntries: QueueEntry[];
 }
 
-export function groupEntries(entries: readonly QueueEntry[]): QueuedChange[] {
-  const changes: QueuedChange[] = [];
-  const creationsByBatchId = new Map<string, QueuedChange>();
-  entries.forEach((entry) => {
+/** Groups entries into changes, as they are added in queue order. */
+export class ChangeList {
+  private readonly changes: QueuedChange[] = [];
+  private readonly creationIndexByBatchId = new Map<string, number>();
+
+  addEntry(entry: QueueEntry): void {
     const { mutation, author } = entry;
-    const creation =
-      mutation.type === 'batch.recordPrint' && creationsByBatchId.get(mutation.payload.batchId);
-    if (creation && creation.entry.author.id === author.id) {
-      creation.printEntries.push(entry);
-      return;
+    if (mutation.type === 'batch.recordPrint') {
+      const index = this.creationIndexByBatchId.get(mutation.payload.batchId) ?? -1;
+      const creation = this.changes[index];
+      if (creation?.entry.author.id === author.id) {
+        // A new object, since an earlier result of `listChanges` holds the old one.
+        this.changes[index] = { ...creation, printEntries: [...creation.printEntries, entry] };
+        return;
+      }
     }
-    const change: QueuedChange = { entry, printEntries: [] };
-    changes.push(change);
-    if ('labelCode' in mutation.payload) creationsByBatchId.set(mutation.payload.batchId, change);
-  });
-  return changes;
+    if ('labelCode' in mutation.payload) {
+      this.creationIndexByBatchId.set(mutation.payload.batchId, this.changes.length);
+    }
+    this.changes.push({ entry, printEntries: [] });
+  }
+
+  listChanges(): QueuedChange[] {
+    return this.changes.slice();
+  }
 }
 
 export function listMutationIds({ entry, printEntries }: QueuedChange): string[] {

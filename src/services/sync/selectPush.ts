@@ -5,7 +5,7 @@ import {
   type Mutation,
   type RowReference,
 } from '@lidmark/domain';
-import { isResend, type QueueEntry } from './queueEntry';
+import { isPending, isResend, type QueueEntry } from './queueEntry';
 
 // One UTF-16 code unit takes at most 3 bytes of UTF-8; the margin covers the envelope.
 const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.jsonBodyBytes / 3) - 1000;
@@ -21,31 +21,30 @@ function listRequiredRows(mutation: Mutation): RowReference[] {
 }
 
 /**
- * Splits the pending entries. An entry is held while its author cannot send, and so is every later
- * entry that needs a row which a held entry writes. A resend holds no others, since the backup
- * usually has its effect.
+ * Returns a function to call with each pending entry in order, which is true if that entry is held.
+ * An entry is held while its author cannot send, and so is every later entry that needs a row which
+ * a held entry writes. A resend holds no others, since the backup usually has its effect.
  */
-export function partitionPendingEntries(
-  entries: readonly QueueEntry[],
-  senderIds: ReadonlySet<string>,
-): { sendable: QueueEntry[]; held: QueueEntry[] } {
+export function createHoldCheck(senderIds: ReadonlySet<string>): (entry: QueueEntry) => boolean {
   const heldRowKeys = new Set<string>();
-  const sendable: QueueEntry[] = [];
-  const held: QueueEntry[] = [];
-  entries.forEach((entry) => {
-    if (entry.state.status !== 'pending') return;
+  return (entry) => {
     const needsHeldRow =
-      held.length > 0 &&
+      heldRowKeys.size > 0 &&
       listRequiredRows(entry.mutation).some((row) => heldRowKeys.has(toRowKey(row)));
-    if (senderIds.has(entry.author.id) && !needsHeldRow) {
-      sendable.push(entry);
-    } else {
-      held.push(entry);
-      if (isResend(entry)) return;
+    const isHeld = needsHeldRow || !senderIds.has(entry.author.id);
+    if (isHeld && !isResend(entry)) {
       for (const row of listWrittenRows(entry.mutation)) heldRowKeys.add(toRowKey(row));
     }
-  });
-  return { sendable, held };
+    return isHeld;
+  };
+}
+
+export function listSendableEntries(
+  entries: readonly QueueEntry[],
+  senderIds: ReadonlySet<string>,
+): QueueEntry[] {
+  const isHeld = createHoldCheck(senderIds);
+  return entries.filter((entry) => isPending(entry) && !isHeld(entry));
 }
 
 /** Returns the leading entries of one author that fit in one request. */

@@ -4,7 +4,7 @@ import {
   type QueueEntry,
   type QueueEntryState,
 } from '../../services/sync/queueEntry';
-import { partitionPendingEntries, selectPush } from '../../services/sync/selectPush';
+import { listSendableEntries, selectPush } from '../../services/sync/selectPush';
 import type { SessionState } from '../sessionStore';
 import { listOrganizationSiteIds, requeueAfterRestore } from './requeueAfterRestore';
 import type { SyncContext } from './SyncContext';
@@ -36,7 +36,7 @@ export class QueuePusher {
     let maxCount: number = LIMITS.mutationsPerPush;
     for (;;) {
       const senderIds = listSenderIds(session.getState());
-      const { sendable } = partitionPendingEntries(queue.getState().entries, senderIds);
+      const sendable = listSendableEntries(queue.getState().entries, senderIds);
       const entries = selectPush(sendable, maxCount);
       const [firstEntry] = entries;
       if (!firstEntry) return;

@@ -1,12 +1,10 @@
 import {
   addCalendarDays,
-  buildDayLog,
   findNextOpenCheck,
   generateId,
+  getDayLog,
   getSiteTimeOfDay,
   getWorkingDate,
-  getWorkingDayRules,
-  selectDayRecords,
   summarizeChecks,
 } from '@lidmark/domain';
 import { buildCreateScheduleIntent } from '../../support/domain';
@@ -17,9 +15,8 @@ function listTimes(kitchen: ScheduledKitchen, date = MONDAY): string[] {
 }
 
 function readDayLog(kitchen: ScheduledKitchen, date = MONDAY) {
-  const query = kitchen.buildChecklistQuery();
-  const rules = getWorkingDayRules(query.settings, query.zone);
-  return buildDayLog({ ...query, records: selectDayRecords(query.records, date, rules), date });
+  const [schedules, records] = [new Map(kitchen.rows.schedules), new Map(kitchen.rows.records)];
+  return getDayLog({ ...kitchen.buildChecklistQuery(), schedules, records, date });
 }
 
 function correctRecord(kitchen: ScheduledKitchen, correctsId: string, value: number): string {
@@ -167,7 +164,7 @@ describe('corrections', () => {
   });
 });
 
-describe('buildDayLog', () => {
+describe('getDayLog', () => {
   test('lists a second record of one check among the other records', () => {
     const kitchen = new ScheduledKitchen();
     kitchen.setTime('08:00');

@@ -6,6 +6,7 @@ import {
   listLowStockItems,
   listUseFirstBatches,
   MINUTE_MS,
+  RowTable,
   searchStock,
   STOCK_STATUS_FILTERS,
   summarizeStock,
@@ -22,14 +23,12 @@ import {
   TEST_NOW,
   TestKitchen,
 } from '../../support/domain';
+import { createRowTable } from '../../support/domain/tableVersions';
 
 const LONDON = createTestZone();
 
 function createRows(items: CatalogItem[], batches: Batch[]) {
-  return {
-    items: new Map(items.map((item) => [item.id, item])),
-    batches: new Map(batches.map((batch) => [batch.id, batch])),
-  };
+  return { items: createRowTable(items), batches: createRowTable(batches) };
 }
 
 function summarizeRows(items: CatalogItem[], batches: Batch[], now = TEST_NOW) {
@@ -136,10 +135,10 @@ describe('summarizeStock', () => {
   });
 
   test('moves an item from expiring to expired when only the time changes', () => {
-    const batches = [createTestBatch(item, { expiresAt: TEST_NOW })];
+    const rows = createRows([item], [createTestBatch(item, { expiresAt: TEST_NOW })]);
 
-    const before = summarizeRows([item], batches).itemCounts;
-    const after = summarizeRows([item], batches, TEST_NOW + 1).itemCounts;
+    const before = summarizeStock(rows, TEST_NOW, LONDON).itemCounts;
+    const after = summarizeStock(rows, TEST_NOW + 1, LONDON).itemCounts;
 
     expect(before).toMatchObject({ expiringToday: 1, expired: 0 });
     expect(after).toMatchObject({ expiringToday: 0, expired: 1 });
@@ -148,9 +147,12 @@ describe('summarizeStock', () => {
   test('recalculates only the item whose batch changed', () => {
     const otherItem = createTestItem({ name: 'Gravy' });
     const [batch, otherBatch] = [createTestBatch(item), createTestBatch(otherItem)];
-    const before = summarizeRows([item, otherItem], [batch, otherBatch]);
+    const rows = createRows([item, otherItem], [batch, otherBatch]);
+    const before = summarizeStock(rows, TEST_NOW, LONDON);
+    const batches = RowTable.copyTable(rows.batches);
+    batches.putRow({ ...batch, remaining: 1 });
 
-    const after = summarizeRows([item, otherItem], [{ ...batch, remaining: 1 }, otherBatch]);
+    const after = summarizeStock({ ...rows, batches }, TEST_NOW, LONDON);
 
     expect(after.stocks[0]?.quantity).toBe(1);
     expect(after.stocks[1]).toBe(before.stocks[1]);
