@@ -1,7 +1,7 @@
 import { useMemo, useRef } from 'react';
 
 /** A tap this soon after the previous one is the second half of a double tap. */
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 interface DoubleTapGuard {
   /** Call on each tap. False for the second half of a double tap. */

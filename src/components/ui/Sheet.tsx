@@ -28,6 +28,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IsInsideSheetContext } from './AppTextInput';
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { RevealFieldContext, useFieldScroll } from './fieldScroll';
 import { IconButton } from './IconButton';
 import { useSheetStackEntry } from './sheetStack';
@@ -145,6 +146,8 @@ function SheetContent({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </IsInsideSheetContext>
+      {/* The sheet slides in under the finger, where a second tap would confirm it. */}
+      <DoubleTapOverlay />
     </View>
   );
 }
@@ -199,6 +202,7 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
         accessibilityHint={null}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
+        <DoubleTapOverlay />
       </BottomSheetBackdrop>
     ),
     [requestClose],
