@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useAppRuntime';
 import { colors, radius, sizes, spacing } from '../../theme';
-import { AppText, IconButton } from '../ui';
+import { AppText, IconButton, useAnnouncement } from '../ui';
 
 const CORNER_SIZE = '22%';
 const CORNER_WIDTH = 4;
@@ -19,6 +19,8 @@ interface ViewfinderProps {
 export function Viewfinder({ isChecking, onScan, children }: ViewfinderProps) {
   const { QrScanner } = useServices().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const hint = isChecking ? 'Checking this label…' : 'Point at the QR code';
+  useAnnouncement(isChecking ? hint : undefined);
 
   return (
     <View style={styles.viewfinder}>
@@ -34,8 +36,8 @@ export function Viewfinder({ isChecking, onScan, children }: ViewfinderProps) {
       <View style={styles.controls}>
         <View style={styles.hint}>
           {isChecking && <ActivityIndicator color={colors.textInverse} aria-hidden />}
-          <AppText color="textInverse" aria-live="polite" style={styles.hintText}>
-            {isChecking ? 'Checking this label…' : 'Point at the QR code'}
+          <AppText color="textInverse" style={styles.hintText}>
+            {hint}
           </AppText>
         </View>
         <IconButton

@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSite } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatRelativeDay } from '../../utils/formatTime';
-import { AlertBanner, AppText, Button, Card, ProgressBar } from '../ui';
+import { AlertBanner, AppText, Button, Card, ProgressBar, useAnnouncement } from '../ui';
 
 export function ListProgress({
   list,
@@ -22,13 +22,13 @@ export function ListProgress({
   const { currency } = useSite();
   const boughtCount = listBoughtLines(list).length;
   const total = calculateListTotal(list);
+  const progressText = `${boughtCount} of ${list.lines.length} ticked`;
+  useAnnouncement(progressText);
   return (
     <Card>
       <View style={styles.row}>
         <View style={styles.figures}>
-          <AppText variant="heading" aria-live="polite">
-            {`${boughtCount} of ${list.lines.length} ticked`}
-          </AppText>
+          <AppText variant="heading">{progressText}</AppText>
           <AppText variant="caption" color="textSecondary">
             {total === null ? 'No prices yet' : `${formatPrice(total, currency)} so far`}
           </AppText>
