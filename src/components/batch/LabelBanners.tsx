@@ -67,7 +67,7 @@ export function LabelBanners({ batch, item, canPrint }: BatchWithItem & { canPri
           tone="warning"
           icon="print"
           title={`${formatCount(unprintedCount, 'label')} not printed`}
-          message="The batch is saved, but not every container has its label."
+          message="The batch is saved. If the app closed while printing, some may have come out, so check first."
           action={{ label: 'Retry printing', onPress: () => printCopies(batch, unprintedCount) }}
         />
       )}
