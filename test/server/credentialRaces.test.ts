@@ -3,7 +3,7 @@ import { bumpAccountVersion } from '../../server/src/accounts/account';
 import { hashPassword } from '../../server/src/auth/passwords';
 import { replacePassword } from '../../server/src/auth/replacePassword';
 import { runTransaction, type Queryable } from '../../server/src/database/database';
-import { users } from '../../server/src/database/schema';
+import { sessions, users } from '../../server/src/database/schema';
 import {
   createTestOrganization,
   createTestUser,
@@ -29,12 +29,12 @@ beforeEach(async () => {
   user = await createTestUser(server, (await createTestOrganization(server)).site);
 });
 
-async function waitUntilQueryIsBlocked(): Promise<void> {
+async function waitUntilQueriesAreBlocked(queryCount: number): Promise<void> {
   for (;;) {
     const { rowCount } = await server.database.execute(
       sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
     );
-    if (rowCount !== 0) return;
+    if (rowCount === queryCount) return;
   }
 }
 
@@ -47,7 +47,7 @@ async function raceRequest(
     await bumpAccountVersion(transaction, user.orgId);
     await transaction.select().from(users).where(eq(users.id, user.id)).for('no key update');
     const response = request().catch((error: unknown) => error);
-    await waitUntilQueryIsBlocked();
+    await waitUntilQueriesAreBlocked(1);
     await change(transaction);
     return { response };
   });
@@ -94,4 +94,22 @@ test('a sign-in in progress gets no session once the user is disabled', async ()
   );
 
   expect(response).toMatchObject({ code: 'disabled' });
+});
+
+test("a delayed duplicate refresh does not void the token of its successor's refresh", async () => {
+  const refreshTokens = (refreshToken: string) =>
+    server.api.callRoute('refreshTokens', { body: { refreshToken } });
+  const successor = await refreshTokens(user.refreshToken);
+
+  const responses = await runTransaction(server.database, async (transaction) => {
+    await transaction.select().from(sessions).where(eq(sessions.userId, user.id)).for('update');
+    const current = refreshTokens(successor.refreshToken);
+    await waitUntilQueriesAreBlocked(1);
+    const duplicate = refreshTokens(user.refreshToken).catch((error: unknown) => error);
+    await waitUntilQueriesAreBlocked(2);
+    return { current, duplicate };
+  });
+  const [{ refreshToken }] = await Promise.all([responses.current, responses.duplicate]);
+
+  await expect(refreshTokens(refreshToken)).resolves.toHaveProperty('accessToken');
 });

@@ -45,6 +45,7 @@ export function rotateTokens(
   refreshToken: string,
 ): Promise<TokenPair> {
   const tokenHash = hashRefreshToken(refreshToken);
+  const isThisToken = eq(refreshTokens.tokenHash, tokenHash);
   const now = dependencies.clock.getCurrentTime();
 
   return runTransaction(dependencies.database, async (transaction) => {
@@ -53,10 +54,12 @@ export function rotateTokens(
       .from(refreshTokens)
       .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(refreshTokens.tokenHash, tokenHash))
+      .where(isThisToken)
       .for('no key update', { of: sessions });
     if (row) assertUserActive(row.user);
-    if (!row || row.session.revokedAt !== null || row.session.expiresAt <= now) {
+    // Read again: the refresh that held the session's lock may have deleted this token.
+    const isStored = (await transaction.$count(refreshTokens, isThisToken)) > 0;
+    if (!row || !isStored || row.session.revokedAt !== null || row.session.expiresAt <= now) {
       throw new DomainError('unauthenticated', 'The refresh token is invalid or has expired');
     }
 
