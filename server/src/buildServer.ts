@@ -15,6 +15,8 @@ import { registerRoutes } from './http/registerRoutes';
 
 // Long enough for a photo upload on a weak connection.
 const REQUEST_TIMEOUT_MS = 120_000;
+// Frees the export of a client that has stopped reading without closing its connection.
+const SOCKET_INACTIVITY_TIMEOUT_MS = 120_000;
 const CORS_MAX_AGE_SECONDS = 3600;
 
 function createFastify({ tls, tlsProxyAddresses, logLevel }: ServerConfig): FastifyInstance {
@@ -24,6 +26,7 @@ function createFastify({ tls, tlsProxyAddresses, logLevel }: ServerConfig): Fast
     logger: { level: logLevel, serializers: logSerializers },
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     // The default refuses the whole body, so one mutation with such a key would block its push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',

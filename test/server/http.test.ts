@@ -79,6 +79,16 @@ describe('errors', () => {
   });
 });
 
+test('sets an inactivity timeout on the socket of a request', async () => {
+  const socketTimeout = new Promise((resolve) =>
+    server.fastify.server.prependOnceListener('request', ({ socket }) => resolve(socket.timeout)),
+  );
+
+  await admin.callRoute('getAccount', {});
+
+  expect(await socketTimeout).toBe(120_000);
+});
+
 test('the OpenAPI document describes every route', async () => {
   const { paths } = (await server.fastify.inject('/openapi.json')).json();
 
