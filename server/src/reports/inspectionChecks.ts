@@ -78,7 +78,7 @@ function listDayRows({ date, isClosed, checks, extraRecords }: CheckDay, context
 export function buildScheduledCheckSection(context: ReportContext): InspectionSection {
   return {
     title: 'Scheduled checks',
-    description: `A check is late when it is logged 30 minutes or more after its time. A working day ends at ${context.settings.workingDayEnd}.`,
+    description: `A check is late when it is logged 30 minutes or more after its time. A working day now ends at ${context.settings.workingDayEnd}.`,
     columns: [
       { heading: 'Due', width: 40 },
       { heading: 'Check', width: 138 },

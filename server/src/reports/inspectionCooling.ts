@@ -1,7 +1,7 @@
 import {
   compareByTimeAndId,
   countElapsedMinutes,
-  describeCoolingRule,
+  describeCoolingLogRule,
   formatTemperature,
   getCoolingRecordId,
   toTimeSpan,
@@ -44,7 +44,7 @@ function toCoolingRow(
       createTimeCell(log.startedAt, context),
       [
         { text: log.name },
-        createCaption(describeCoolingRule(log.rule, context.site.temperatureUnit)),
+        createCaption(describeCoolingLogRule(log, context.site.temperatureUnit)),
       ],
       [result === null ? UNFINISHED_TEXT : createResultText(result)],
       [...listReadingTexts(log, context), createCaption(correctionText)],

@@ -48,7 +48,7 @@ async function drawSummary(writer: PdfWriter, context: ReportContext): Promise<v
     `Scheduled checks done: ${checks.done} of ${checks.expected}.`,
     `Records made: ${records.pass + records.fail}.`,
     closedDayCount > 0 ? `The site was closed on ${formatCount(closedDayCount, 'day')}.` : '',
-    `Times are site time (${context.site.timezone}).`,
+    `Times are as the site’s clock showed them. Its time zone is now ${context.site.timezone}.`,
   ];
   writer.drawParagraph([{ text: sentences.join(' ') }], 0);
 }
