@@ -77,7 +77,7 @@ export function useSaveRecord() {
       payload: {
         ...observation,
         recordId: generateId(),
-        correctsId: original.id,
+        correctsId: latest.id,
         correctionReason,
         photoId: photoId ?? latest.photoId,
         coolingLogId: findCoolingLog(coolingLogs.values(), original)?.id,

@@ -183,7 +183,9 @@ export const recordMutations = {
       // Every correction points to the original, so that no reader has to follow a chain.
       const originalId = getOriginalRecordId(corrected);
       const subject = { ...corrected, correctsId: originalId, correctionReason };
-      const correction = createRecord(context, subject, payload);
+      // A slow clock must not order a correction before the version that it replaces.
+      const occurredAt = Math.max(context.occurredAt, corrected.at + 1);
+      const correction = createRecord({ ...context, occurredAt }, subject, payload);
       if (corrected.type !== 'cooling') return { records: [correction] };
 
       if (!coolingLogId || getCoolingRecordId(coolingLogId) !== originalId) {

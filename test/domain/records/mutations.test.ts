@@ -3,6 +3,7 @@ import {
   generateId,
   HOUR_MS,
   judgeTemperature,
+  resolveCorrections,
   type SafetyRecord,
   type ScheduleFields,
 } from '@lidmark/domain';
@@ -123,6 +124,18 @@ describe('record.correct', () => {
     expect([...kitchen.rows.records.values()]).toMatchObject([
       original,
       { correctsId: original.id, value: 9, result: 'fail' },
+    ]);
+  });
+
+  test('becomes the latest version when a slow clock dates it before the one it corrects', () => {
+    const first = buildCorrection(addRecord({}).id, 'Typing error');
+    kitchen.applyIntent({ ...first, occurredAt: kitchen.now + HOUR_MS });
+    const second = buildCorrection(first.payload.recordId, 'Wrong fridge');
+
+    kitchen.applyIntent(second);
+
+    expect(resolveCorrections(kitchen.rows.records.values())).toMatchObject([
+      { latest: { id: second.payload.recordId } },
     ]);
   });
 
