@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DEMO_SITE_ID } from '../../dev/demo/logins';
 import { captureScreen, expect, test } from '../support/e2e';
 import { advanceMinutes, pressButton, typeTemperature } from '../support/e2e/recordSteps';
 
@@ -129,4 +130,16 @@ test('empty states', async ({ page, openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Schedules');
   await captureScreen(page, 'schedules-empty');
+});
+
+test('a site that uses °F', async ({ page, openApp }) => {
+  await openApp({ role: 'admin', path: `/organization/sites/${DEMO_SITE_ID}` });
+  await page.getByRole('radio', { name: 'Fahrenheit °F' }).click();
+  await pressButton(page, 'Save changes');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, /^Records/);
+  await captureScreen(page, 'records-fahrenheit');
+  await pressButton(page, 'Temperature charts');
+  await page.getByRole('img', { name: /Chart of Hot holding/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'records-charts-fahrenheit');
 });

@@ -33,7 +33,6 @@ export default function CoolingLogScreen() {
     return (
       <UnavailableScreen
         screenTitle="Cooling"
-
         title="Cooling log not found"
         message="It may belong to another site, or be more than 90 days old."
       />

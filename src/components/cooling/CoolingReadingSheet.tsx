@@ -48,7 +48,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
   const valueC = parseTemperature(text, unit);
 
   // Reads the clock, not the minute tick: the deadline can pass between two ticks.
-  function judgeReading(): CheckResult | null {
+  function judgeTypedReading(): CheckResult | null {
     if (valueC === null) return null;
     return judgeNextReading(log, valueC, services.getCurrentTime()) ?? (isFinal ? 'fail' : null);
   }
@@ -58,7 +58,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
       if (error) return { label: error, tone: 'danger' };
       return { label: `Needs ${describeCoolingTarget(progress, site)}`, tone: 'neutral' };
     }
-    const result = judgeReading();
+    const result = judgeTypedReading();
     if (result === 'pass')
       return { label: 'Pass · cooled in time', tone: 'success', icon: 'checkmark' };
     if (result === 'fail') {
@@ -72,7 +72,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
 
   async function handleSave() {
     if (valueC === null) return setError(describeInvalidTemperature(text, unit));
-    const result = judgeReading();
+    const result = judgeTypedReading();
     if (result === 'fail' && isKeypadOpen) {
       services.haptics.playFeedback('error');
       return setIsKeypadOpen(false);
@@ -96,7 +96,7 @@ export function CoolingReadingSheet({ progress, isFinal, onClose }: CoolingReadi
     setError(undefined);
   }
 
-  const needsNote = isKeypadOpen && judgeReading() === 'fail';
+  const needsNote = isKeypadOpen && judgeTypedReading() === 'fail';
   return (
     <FormSheet
       isOpen

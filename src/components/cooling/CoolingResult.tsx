@@ -16,7 +16,7 @@ export function CoolingResult({ log }: { log: CoolingLog }) {
       message={
         correctedValueC === null
           ? undefined
-          : `Corrected to ${formatTemperature(correctedValueC, unit)}`
+          : `Last reading corrected to ${formatTemperature(correctedValueC, unit)}`
       }
     />
   );

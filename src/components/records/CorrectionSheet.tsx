@@ -15,7 +15,7 @@ export function CorrectionSheet({ record, onClose }: CorrectionSheetProps) {
 
   async function handleSave({ correctionReason, ...observation }: ObservationOutput) {
     if (!(await correctRecord(record, observation, correctionReason))) return false;
-    showToast({ message: 'Correction saved. The first record is kept too.' });
+    showToast({ message: 'Correction saved' });
     onClose();
     return true;
   }

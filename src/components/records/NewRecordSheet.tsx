@@ -14,8 +14,8 @@ import { z } from 'zod';
 import { useCurrentDayLog } from '../../hooks/useDayLog';
 import { useRows } from '../../hooks/useRows';
 import type { RecordSubject } from '../../hooks/useSaveRecord';
-import { Button, ChipGroup, FormField, FormSheet, FormTextField } from '../ui';
-import { CheckTypeChips } from './CheckTypeChips';
+import { Button, ChipGroup, FormSheet, FormTextField } from '../ui';
+import { CheckTypeField } from './CheckTypeField';
 import { RecordSheet } from './RecordSheet';
 import { RECORD_TYPE_TEXT } from './recordText';
 
@@ -75,9 +75,7 @@ export function NewRecordSheet({ initialType, onSaved, onClose }: NewRecordSheet
       title="New record"
       footer={<Button label="Next" onPress={handleSubmit(({ target }) => selectTarget(target))} />}
     >
-      <FormField control={control} name="type">
-        {({ value, onChange }) => <CheckTypeChips value={value} onChange={onChange} />}
-      </FormField>
+      <CheckTypeField control={control} name="type" />
       <FormTextField
         control={control}
         name="target"

@@ -16,7 +16,8 @@ import { AppText, Card, StatusBadge } from '../ui';
 import { joinDetails } from './recordText';
 
 const HEIGHT = 150;
-const PLOT = { left: 38, right: 8, top: 8, bottom: 24 };
+/** `left` fits the widest axis label, such as `−17.78°`. */
+const PLOT = { left: 52, right: 8, top: 8, bottom: 24 };
 const LABEL_SIZE = 13;
 /** Above this many points, the dots of passes would merge into a thick line. */
 const MAX_DOTTED_POINT_COUNT = 30;

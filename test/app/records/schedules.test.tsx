@@ -53,6 +53,20 @@ test('creates a schedule from a preset, with its times and weekdays', async () =
   });
 });
 
+test('saves a cleaning check after unordered limits were entered for a temperature', async () => {
+  const app = await openSchedules();
+  await pressButton('Add a check');
+  await fillField('Location or equipment', 'Floors');
+  await pressButton(/Lowest/);
+  await typeTemperature('9');
+  await pressButton('Done');
+
+  await pressByRole('radio', 'Cleaning');
+  await pressButton('Save check');
+
+  expect(await readServerRevision(app)).toMatchObject({ target: 'Floors', minC: null });
+});
+
 test('removes a limit that is left blank', async () => {
   const app = await openSchedules({});
 

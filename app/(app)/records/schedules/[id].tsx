@@ -15,7 +15,6 @@ export default function EditScheduleScreen() {
       ) : (
         <UnavailableScreen
           screenTitle="Edit check"
-
           title="Check not found"
           message="It may belong to another site."
         />

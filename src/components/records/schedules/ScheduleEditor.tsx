@@ -1,19 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  areLimitsOrdered,
-  CHECK_TYPES,
-  generateId,
   getLatestRevision,
-  NO_LIMITS,
-  scheduleFieldsSchema,
-  TEMPERATURE_PRESETS,
   type CheckSchedule,
   type CheckType,
   type MutationIntent,
 } from '@lidmark/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { useDispatch } from '../../../hooks/useDispatch';
 import { showToast } from '../../../utils/showToast';
 import {
@@ -27,67 +20,21 @@ import {
   ScreenLayout,
   useUnsavedChangesGuard,
 } from '../../ui';
-import { CheckTypeChips } from '../CheckTypeChips';
+import { CheckTypeField } from '../CheckTypeField';
 import { RECORD_TYPE_TEXT } from '../recordText';
 import { LimitsField } from './LimitsField';
+import {
+  buildArchiveIntent,
+  buildCreateIntent,
+  buildUpdateIntent,
+  getInitialValues,
+  scheduleFormSchema,
+  type ScheduleForm,
+} from './scheduleForm';
 import { WEEKDAY_NAMES } from './scheduleText';
 import { TimesOfDayField } from './TimesOfDayField';
 
 const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({ value: index, label }));
-
-const scheduleFormSchema = scheduleFieldsSchema
-  .pick({ target: true, timesOfDay: true, weekdays: true })
-  .extend({
-    type: z.enum(CHECK_TYPES),
-    limits: scheduleFieldsSchema
-      .pick({ minC: true, maxC: true })
-      .refine(areLimitsOrdered, 'The lowest can’t be above the highest'),
-  });
-type ScheduleForm = z.infer<typeof scheduleFormSchema>;
-
-function getInitialValues(schedule: CheckSchedule | undefined, type: CheckType): ScheduleForm {
-  if (!schedule) {
-    const weekdays = WEEKDAY_OPTIONS.map(({ value }) => value);
-    return {
-      type,
-      target: '',
-      timesOfDay: ['08:00'],
-      weekdays,
-      limits: TEMPERATURE_PRESETS.fridge,
-    };
-  }
-  const { target, timesOfDay, weekdays, minC, maxC } = getLatestRevision(schedule);
-  return { type: schedule.type, target, timesOfDay, weekdays, limits: { minC, maxC } };
-}
-
-function buildCreateIntent({ type, limits, ...fields }: ScheduleForm): MutationIntent {
-  const applicableLimits = type === 'temperature' ? limits : NO_LIMITS;
-  return {
-    type: 'schedule.create',
-    payload: {
-      scheduleId: generateId(),
-      type,
-      fields: { ...fields, ...applicableLimits, archived: false },
-    },
-  };
-}
-
-/** Sends only what the user changed, so that a stale form cannot undo a colleague's edit. */
-function buildUpdateIntent(
-  scheduleId: string,
-  { target, timesOfDay, weekdays, limits }: ScheduleForm,
-  initialValues: ScheduleForm,
-): MutationIntent {
-  const hasSameLimits =
-    limits.minC === initialValues.limits.minC && limits.maxC === initialValues.limits.maxC;
-  const changes = {
-    ...(target !== initialValues.target && { target }),
-    ...(timesOfDay.join() !== initialValues.timesOfDay.join() && { timesOfDay }),
-    ...(weekdays.join() !== initialValues.weekdays.join() && { weekdays }),
-    ...(!hasSameLimits && limits),
-  };
-  return { type: 'schedule.update', payload: { scheduleId, changes } };
-}
 
 interface ScheduleEditorProps {
   /** Omitted for a new schedule. */
@@ -120,14 +67,9 @@ export function ScheduleEditor({ schedule, initialType = 'temperature' }: Schedu
   }
 
   async function saveSchedule(values: ScheduleForm) {
-    if (!schedule) await saveAndLeave(buildCreateIntent(values), `${values.target} is scheduled`);
-    else if (!formState.isDirty) navigateBack();
-    else
-      await saveAndLeave(buildUpdateIntent(schedule.id, values, initialValues), 'Schedule saved');
-  }
-
-  function buildArchiveIntent(scheduleId: string, archived: boolean): MutationIntent {
-    return { type: 'schedule.update', payload: { scheduleId, changes: { archived } } };
+    if (!schedule) return saveAndLeave(buildCreateIntent(values), `${values.target} is scheduled`);
+    if (!formState.isDirty) return navigateBack();
+    return saveAndLeave(buildUpdateIntent(schedule.id, values, initialValues), 'Schedule saved');
   }
 
   return (
@@ -147,11 +89,7 @@ export function ScheduleEditor({ schedule, initialType = 'temperature' }: Schedu
           }}
         />
       )}
-      {!schedule && (
-        <FormField control={control} name="type">
-          {({ value, onChange }) => <CheckTypeChips value={value} onChange={onChange} />}
-        </FormField>
-      )}
+      {!schedule && <CheckTypeField control={control} name="type" />}
       <FormTextField
         control={control}
         name="target"
