@@ -90,7 +90,11 @@ test('a first pull holds the failed cooling log of a batch after 100 days', asyn
   const log = createFailedCoolingLog(batch, Date.now() - 100 * DAY_MS);
   await seedRows(server, site.orgId, { coolingLogs: [log] });
 
-  expect((await pullAllRows(admin)).rows.coolingLogs.get(log.id)).toEqual(log);
+  expect((await pullAllRows(admin)).rows.coolingLogs.get(log.id)).toEqual({
+    ...log,
+    temperatureUnit: null,
+    latestCorrection: null,
+  });
 });
 
 describe('changes', () => {

@@ -62,6 +62,24 @@ test.each<[CoolingRule, [minute: number, valueC: number][], string | null]>([
   expect(kitchen.getRow('coolingLogs', logId).result).toBe(expected);
 });
 
+test.each([
+  ['F', 'pass'],
+  ['C', 'fail'],
+] as const)(
+  'a first stage of 21.11 °C (70 °F) in a log in °%s ends as a %s',
+  (temperatureUnit, expected) => {
+    kitchen = new TestKitchen();
+    kitchen.applyIntent({ type: 'site.updateSettings', payload: { coolingRule: 'twoStage' } });
+    const payload = { logId, batchId: null, name: 'Rice', valueC: 75, temperatureUnit };
+    kitchen.applyIntent({ type: 'cooling.start', payload });
+
+    attemptReading(120, 21.11);
+    attemptReading(360, 5);
+
+    expect(kitchen.getRow('coolingLogs', logId).result).toBe(expected);
+  },
+);
+
 test('fails a log that is ended before it meets the rule', () => {
   startCooling('singleStage');
 

@@ -1,9 +1,9 @@
-import { HOUR_MS, joinUtcOffsets, MINUTE_MS, type Check } from '@lidmark/domain';
+import { HOUR_MS, joinUtcOffsets, MINUTE_MS } from '@lidmark/domain';
 import fc from 'fast-check';
 import { createTestZone } from '../../support/domain';
 import { MONDAY, ScheduledKitchen } from '../../support/domain/checkSchedules';
 
-const FRIDAY = '2027-01-15';
+const SUNDAY = '2027-01-17';
 
 const changeArbitrary = fc.record({
   delayMinutes: fc.integer({ min: 1, max: 30 * 60 }),
@@ -23,12 +23,10 @@ function createKitchen(): ScheduledKitchen {
   return kitchen;
 }
 
-function changeTimezone({ zone, now }: ScheduledKitchen, timezone: string): void {
-  zone.utcOffsets = joinUtcOffsets(zone.utcOffsets, createTestZone(timezone).utcOffsets, now);
-}
-
-function listCheckTimes(checks: Check[]): number[] {
-  return checks.map(({ scheduledAt }) => scheduledAt);
+function changeTimezone(kitchen: ScheduledKitchen, timezone: string): void {
+  const { zone, now } = kitchen;
+  const utcOffsets = joinUtcOffsets(zone.utcOffsets, createTestZone(timezone).utcOffsets, now);
+  Object.assign(kitchen, { zone: { utcOffsets } });
 }
 
 test('a later check falls due by the new zone', () => {
@@ -56,17 +54,23 @@ test('a time of day that the change repeats has no second check', () => {
   ]);
 });
 
-test('a change neither adds, moves nor removes a check whose time has passed', () => {
-  const property = fc.property(changeArbitrary, ({ delayMinutes, timezone }) => {
+test('no sequence of changes adds, moves or removes a check whose time has passed', () => {
+  const property = fc.property(fc.array(changeArbitrary, { maxLength: 4 }), (changes) => {
     const kitchen = createKitchen();
-    kitchen.now += delayMinutes * MINUTE_MS;
     const listPastTimes = () =>
-      listCheckTimes(kitchen.listChecks(MONDAY, FRIDAY)).filter((time) => time < kitchen.now);
-    const expected = listPastTimes();
+      kitchen
+        .listChecks(MONDAY, SUNDAY)
+        .map(({ scheduledAt }) => scheduledAt)
+        .filter((scheduledAt) => scheduledAt < kitchen.now);
 
-    changeTimezone(kitchen, timezone);
+    for (const { delayMinutes, timezone } of changes) {
+      kitchen.now += delayMinutes * MINUTE_MS;
+      const expected = listPastTimes();
 
-    expect(listPastTimes()).toEqual(expected);
+      changeTimezone(kitchen, timezone);
+
+      expect(listPastTimes()).toEqual(expected);
+    }
   });
   fc.assert(property, { seed: 1 });
 });
@@ -78,7 +82,7 @@ test('every check after a change can be logged when it opens', () => {
     const changedAt = kitchen.now;
     changeTimezone(kitchen, timezone);
     const listLaterChecks = () =>
-      kitchen.listChecks(MONDAY, FRIDAY).filter(({ scheduledAt }) => scheduledAt >= changedAt);
+      kitchen.listChecks(MONDAY, SUNDAY).filter(({ scheduledAt }) => scheduledAt >= changedAt);
 
     for (const { scheduledAt, opensAt } of listLaterChecks()) {
       kitchen.now = Math.max(changedAt, opensAt);
