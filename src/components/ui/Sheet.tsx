@@ -253,7 +253,12 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.touchTarget + spacing.sm,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  titles: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.md },
   fill: { flex: 1 },
   inactive: { pointerEvents: 'none' },
