@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { listDeliveries, type AcceptedDelivery } from '@lidmark/domain';
 import { useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useToday } from '../../hooks/useNow';
 import { spacing } from '../../theme';
@@ -27,6 +27,9 @@ import { SupplierFields } from './SupplierFields';
 import { UseByField } from './UseByField';
 import { useSaveDelivery } from './useSaveDelivery';
 
+/** Above this font scale, the labels of the two save buttons do not fit side by side. */
+const MAX_ACTION_ROW_FONT_SCALE = 1.2;
+
 interface ReceiveFormProps {
   initialValues: Partial<ReceiveFormValues>;
   /** Present when the form adds a line of a shopping list to stock. */
@@ -45,6 +48,7 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
   const { replica } = useAppRuntime();
   const leaveScreen = useLeaveScreen();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const schema = useMemo(() => createReceiveSchema(today), [today]);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -104,7 +108,7 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
         shopping && <Button label="Skip" variant="text" isCompact onPress={handleSkip} />
       }
       footer={
-        <View style={styles.actions}>
+        <View style={[styles.actions, fontScale <= MAX_ACTION_ROW_FONT_SCALE && styles.actionRow]}>
           {!shopping && (
             <Button
               label="Save and add another"
@@ -138,8 +142,9 @@ export function ReceiveForm({ initialValues, shopping, onNext }: ReceiveFormProp
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
   // One row, so that the form keeps some room above the keyboard on a small phone.
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actionRow: { flexDirection: 'row' },
   primaryAction: { flexGrow: 1 },
   secondaryAction: { flexShrink: 1 },
 });
