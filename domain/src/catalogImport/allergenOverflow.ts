@@ -31,10 +31,6 @@ function isCapitalized(text: string): boolean {
   return /^\s*\p{Lu}/u.test(text);
 }
 
-function listWordKeys(text: string): string[] {
-  return splitAllergenList(text).map(toWordKey);
-}
-
 function containsAllergenWord(text: string): boolean {
   const words = toSearchKey(text).match(/[a-z0-9]+/g) ?? [];
   return [...words, ...splitAllergenList(text)].some(isAllergenWord);
@@ -45,18 +41,17 @@ function canBeMisspelledEntry({ list, next }: CellPair): boolean {
   return /^\p{L}+$/u.test(next.trim()) && isCapitalized(next) === isCapitalized(list);
 }
 
-function containsFoodGroup(list: string, groupKey: string): boolean {
-  const groupAllergens = ALLERGENS_BY_FOOD_GROUP.get(groupKey) ?? [];
-  return listWordKeys(list)
+/** True when `list` has the allergen that `word` names, or one of its food group. */
+function isListed(word: string, list: string): boolean {
+  const allergens = ALLERGENS_BY_FOOD_GROUP.get(toWordKey(word)) ?? [lookUpAllergen(word)];
+  return splitAllergenList(list)
     .map(lookUpAllergen)
-    .some((allergen) => allergen && groupAllergens.includes(allergen));
+    .some((allergen) => allergen && allergens.some((candidate) => candidate === allergen));
 }
 
-/** True for `fish,Fish` and `milk,Dairy & eggs`: a list does not name an allergen twice. */
+/** True for `fish,Fish` and `milk,Dairy & eggs`, where the next cell describes a listed allergen. */
 function repeatsAllergen({ list, next }: CellPair): boolean {
-  return listWordKeys(next).some(
-    (key) => listWordKeys(list).includes(key) || containsFoodGroup(list, key),
-  );
+  return splitAllergenList(next).some((word) => isListed(word, list));
 }
 
 /** A list that holds a delimiter was quoted, so its end is known. */
@@ -72,7 +67,7 @@ function isCapitalizedFoodGroup({ list, next }: CellPair): boolean {
 }
 
 function isShellfishUnderFish({ list, next }: CellPair): boolean {
-  return next.trim() === 'Fish' && containsFoodGroup(list, 'shellfish');
+  return next.trim() === 'Fish' && isListed('shellfish', list);
 }
 
 /**
@@ -108,7 +103,12 @@ export function createOverflowCheck(
   function hasOverflow(cells: readonly string[]): boolean {
     const pair = readPair(cells);
     const { list, next } = pair;
-    if (isListComplete(list, delimiter)) return false;
+    if (isListComplete(list, delimiter) || next.includes(delimiter)) return false;
+    // In `wheat,barley,milk` the allergen that is lost is one cell further on.
+    const cellAfterNext = cells[listIndex + 2] ?? '';
+    if (isAllergenWord(next) && repeatsAllergen(pair) && isAllergenWord(cellAfterNext)) {
+      return !isListed(cellAfterNext, list);
+    }
 
     const hasTypedSpace = next.startsWith(' ') && cells.slice(1).some((cell) => /^[^ ]/.test(cell));
     if (hasTypedSpace || cells.length > header.length || UNCERTAIN_ENTRY.test(next)) {

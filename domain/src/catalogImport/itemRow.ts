@@ -33,6 +33,7 @@ const STORAGE_BY_WORD = createVocabulary<StorageType>({
 const UNREADABLE_CHARACTER = /[\uFFFD\p{Cc}]/u;
 // Accents as they read after Excel's Macintosh and MS-DOS formats, or after UTF-8 is encoded twice.
 const GARBLED_ACCENT = /\p{L}[‚ƒ‰ˆ‡¤]|\p{Ll}[ŠŽŸÕ]|Ã[¡-¿]|â€/u;
+const FREE_TEXT_HEADING = /note|comment|categor/i;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 
 interface Cell {
@@ -97,6 +98,17 @@ function findStrayValue(cells: readonly string[], header: readonly HeaderCell[])
   );
 }
 
+/** Returns a number such as `1,5` whose unquoted comma put its last digits in a column of text. */
+function findSplitNumber(cells: readonly string[], header: readonly HeaderCell[]) {
+  return header
+    .flatMap(({ column }, index) => {
+      const isAmount = column === 'lowStockThreshold' || column?.endsWith('Minutes');
+      const isTextNext = FREE_TEXT_HEADING.test(header[index + 1]?.text ?? '');
+      return isAmount && isTextNext ? `${cells[index]},${cells[index + 1]}`.trim() : [];
+    })
+    .find((text) => /^\d+,\d+$/.test(text));
+}
+
 export function readCellText(
   cells: readonly string[],
   header: readonly HeaderCell[],
@@ -131,6 +143,13 @@ export function parseItemRow(
   if (strayValue !== undefined) {
     return {
       message: `${quoteText(strayValue)} has no column heading. Move it into its column, and put quotes around text with commas.`,
+    };
+  }
+
+  const splitNumber = format.isPointDecimal ? findSplitNumber(cells, header) : undefined;
+  if (splitNumber !== undefined) {
+    return {
+      message: `${quoteText(splitNumber)} is split over two columns. Write the number without a comma, like 1.5 or 1500.`,
     };
   }
 

@@ -43,6 +43,7 @@ describe('an unquoted allergen list', () => {
     ['Category', ['Milk,Eggs', 'Eggs,Eggs', 'Celery']],
     ['Category,Notes', ['milk, eggs,Sauces']],
     ['Category,Notes', ['wheat,barley,milk']],
+    ['Category,Notes', ['Wheat, Barley, Milk']],
     ['Par', ['milk, eggs']],
   ])('is refused before %s in %j', (headings, rowEndings) => {
     expect(parseRowEndings(headings, rowEndings).errors[0]).toMatchObject(OVERFLOW_ERROR);
@@ -76,6 +77,9 @@ describe('a cell that names a food after the allergens', () => {
     ['Category', ['Gluten,Fish dishes']],
     ['Category', ['milk, Sauces']],
     ['Category', ['milk, sauces', 'none,sauces']],
+    ['Category', ['Eggs,Egg']],
+    ['Ingredients', ['Crustaceans,Prawns']],
+    ['Ingredients', ['Soya,"Mustard, oil"']],
     ['Station', ['Gluten,Fish', 'None,Fish']],
     ['Notes', ['milk,Serve with fish']],
     ['Notes', ['milk, stir well']],

@@ -114,6 +114,16 @@ describe('layout', () => {
     },
   );
 
+  test('refuses a row whose decimal comma pushed digits into Notes', () => {
+    const text = `${HEADER},Par,Notes\n${ROW},1,5`;
+    expect(parseCatalogCsv(text)).toEqual(buildRefusal(2, '“1,5” is split'));
+  });
+
+  test('reads a threshold that a column of numbers follows', () => {
+    const { items } = parseCatalogCsv(`${HEADER},Par,Price\n${ROW},1,5`);
+    expect(items).toMatchObject([{ lowStockThreshold: 1 }]);
+  });
+
   test('refuses an item that sorting moved above the header', () => {
     expect(parseCatalogCsv(`${ROW}\n${HEADER}`)).toEqual(buildRefusal(1, 'above the headings'));
   });
