@@ -1,5 +1,6 @@
 import { ALLERGEN_NAMES } from '@lidmark/domain';
 import type { Page } from '@playwright/test';
+import { DEMO_SITE_ID } from '../../dev/demo/logins';
 import { captureScreen, expect, test } from '../support/e2e';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -31,6 +32,27 @@ test('printer offline @main', async ({ page, openApp }) => {
   await pressButton(page, /^Print [A-Z]/);
   await expect(page.getByText('Printer offline – retry')).toBeVisible();
   await captureScreen(page, 'print-offline');
+});
+
+test('restart after a kill during a print @main', async ({ page, openApp }) => {
+  // The preview's storage does not outlive the page, so it is seeded before the app reads it.
+  await page.addInitScript((siteId) => {
+    window.addEventListener('lidmarkready', () => {
+      const { server, services } = window.lidmark;
+      const batch = [...(server?.database.rows.batches.values() ?? [])].find(
+        (row) =>
+          row.siteId === siteId && !row.closedAt && row.expiresAt > services.getCurrentTime(),
+      );
+      const value = [{ siteId, batchId: batch?.id, copies: 5, isInterrupted: true }];
+      services.storage.entries.set(
+        'value/unprintedLabels',
+        JSON.stringify({ formatVersion: 1, value }),
+      );
+    });
+  }, DEMO_SITE_ID);
+  await openApp({ role: 'staff', path: '/print' });
+  await expect(page.getByText(/Some labels may have come out/)).toBeVisible();
+  await captureScreen(page, 'print-after-kill');
 });
 
 test('no match and custom item @main', async ({ page, openApp }) => {

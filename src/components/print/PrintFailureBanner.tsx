@@ -13,7 +13,7 @@ import { showToast } from '../../utils/showToast';
 import { AlertBanner, Button, Card } from '../ui';
 import { PrintProgress } from './PrintProgress';
 
-const UNFINISHED_TITLE = 'Printing didn’t finish – retry';
+const UNFINISHED_TITLE = 'Printing didn’t finish';
 
 export function PrintFailureBanner() {
   const { print } = useAppRuntime();
@@ -51,7 +51,7 @@ export function PrintFailureBanner() {
   const names = firstBatch.itemNameSnapshot + (otherCount > 0 ? ` and ${otherCount} more` : '');
   const labelCount = formatCount(countCopies(labels), 'label');
   const message = labels.some(({ isInterrupted }) => isInterrupted)
-    ? `${names} saved. The app closed while printing, so some labels may have come out. Check first: Retry prints ${labelCount}.`
+    ? `${names} saved. Some labels may have come out. Retry prints ${labelCount}.`
     : `${names} saved, ${labelCount} still to print.`;
   return (
     <View style={styles.frame}>
