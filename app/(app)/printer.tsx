@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { LabelFormatFields } from '../../src/components/printer/LabelFormatFields';
@@ -9,8 +8,9 @@ import {
   Button,
   FormDecimalField,
   FormTextField,
-  navigateBack,
+  NEXT_FIELD_PROPS,
   ScreenLayout,
+  useLeaveScreen,
   useUnsavedChangesGuard,
 } from '../../src/components/ui';
 import { useAppRuntime } from '../../src/hooks/useAppRuntime';
@@ -21,7 +21,7 @@ import { showToast } from '../../src/utils/showToast';
 export default function PrinterSettingsScreen() {
   const { value: savedConfig, updateValue } = useStore(useAppRuntime().printerConfig);
   const { result, printTestLabel } = useTestPrint();
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const form = useForm({
     resolver: zodResolver(printerFormSchema),
     defaultValues: toPrinterFormValues(savedConfig),
@@ -37,7 +37,7 @@ export default function PrinterSettingsScreen() {
     if (!(await runAction(() => updateValue(() => config)))) return;
     allowLeaving();
     showToast({ message: 'Printer saved on this phone' });
-    if (navigation.isFocused()) navigateBack();
+    leaveScreen();
   });
 
   return (
@@ -53,6 +53,8 @@ export default function PrinterSettingsScreen() {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
+        {...NEXT_FIELD_PROPS}
+        onSubmitEditing={() => form.setFocus('port')}
       />
       <FormDecimalField control={form.control} name="port" label="Port" inputMode="numeric" />
       <Button

@@ -20,8 +20,8 @@ import {
   Button,
   FormDecimalField,
   FormTextField,
-  navigateBack,
   ScreenLayout,
+  useLeaveScreen,
   useUnsavedChangesGuard,
 } from '../ui';
 import { AllergenChangeWarning } from './AllergenChangeWarning';
@@ -36,6 +36,7 @@ import { StageShelfLives } from './StageShelfLives';
 export function ItemFormScreen({ item }: { item?: CatalogItem }) {
   const [original] = useState(item);
   const saveItem = useSaveItem(original);
+  const leaveScreen = useLeaveScreen();
   const isSavedRef = useRef(false);
   const batches = useRows('batches');
   const openBatches = useMemo(
@@ -59,7 +60,7 @@ export function ItemFormScreen({ item }: { item?: CatalogItem }) {
     const addedAllergens = subtractAllergens(fields.allergens, original?.allergens ?? []);
     if (original && countBatchesLacking(openBatches, addedAllergens) > 0) {
       router.replace({ pathname: '/allergen-warnings', params: { itemId: original.id } });
-    } else navigateBack();
+    } else leaveScreen();
   });
 
   function convertThresholdField(from: Unit, to: Unit) {
@@ -96,7 +97,7 @@ export function ItemFormScreen({ item }: { item?: CatalogItem }) {
         suffix={UNIT_NAMES[unit]}
         hint="Leave blank if you don’t want a warning."
       />
-      {item && !item.archived && <ArchiveButton item={item} onArchived={navigateBack} />}
+      {item && !item.archived && <ArchiveButton item={item} onArchived={leaveScreen} />}
       {discardSheet}
     </ScreenLayout>
   );

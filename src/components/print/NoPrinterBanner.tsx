@@ -8,7 +8,7 @@ export function NoPrinterBanner() {
       icon="print"
       title="No printer set up"
       message="Enter the label printer’s address to start printing."
-      action={{ label: 'Printer Settings', onPress: () => router.push('/printer') }}
+      action={{ label: 'Printer Settings', onPress: () => router.navigate('/printer') }}
     />
   );
 }

@@ -8,13 +8,12 @@ import {
   listConvertibleUnits,
   parseDecimal,
   roundQuantity,
-  UNIT_NAMES,
   type Unit,
 } from '@lidmark/domain';
 import { usePrinterConfig } from '../../hooks/usePrinterStatus';
 import { useSite, useUser } from '../../hooks/useSession';
 import { LabelPreview } from '../label/LabelPreview';
-import { AllergenChips, Button, ChipGroup, FormQuantityField, ListGroup, ListItem } from '../ui';
+import { AllergenChips, Button, FormQuantityField, ListGroup, ListItem, UnitRow } from '../ui';
 import { CopiesRow } from './CopiesRow';
 import { PreparedRow, UseByRow } from './PrintDateRows';
 import type { PrintForm } from './usePrintForm';
@@ -67,19 +66,7 @@ export function PrintFormFields({ printForm }: { printForm: PrintForm }) {
               : undefined
           }
         />
-        {units.length > 1 && (
-          <ListItem
-            title="Unit"
-            action={
-              <ChipGroup
-                accessibilityLabel="Unit"
-                options={units.map((value) => ({ value, label: UNIT_NAMES[value] }))}
-                value={unit}
-                onChange={changeUnit}
-              />
-            }
-          />
-        )}
+        {units.length > 1 && <UnitRow units={units} value={unit} onChange={changeUnit} />}
       </ListGroup>
     </>
   );

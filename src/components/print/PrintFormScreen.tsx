@@ -1,7 +1,6 @@
 import type { PrintSubject } from '@lidmark/domain';
-import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
-import { navigateBack, ScreenLayout, useUnsavedChangesGuard } from '../ui';
+import { ScreenLayout, useLeaveScreen, useUnsavedChangesGuard } from '../ui';
 import { PrintButton, PrintFormFields } from './PrintFormFields';
 import { usePrintForm } from './usePrintForm';
 
@@ -11,15 +10,14 @@ interface PrintFormScreenProps {
 }
 
 export function PrintFormScreen({ subject, headerAction }: PrintFormScreenProps) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const printForm = usePrintForm(subject, handleSaved);
   const { hasUnsavedInput } = printForm;
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(hasUnsavedInput);
 
   function handleSaved() {
     allowLeaving();
-    // The user may have left while the printer was answering.
-    if (navigation.isFocused()) navigateBack();
+    leaveScreen();
   }
 
   return (

@@ -32,7 +32,9 @@ function EmptyCatalogView() {
       title="No catalog items yet – add one or print a custom item"
       message={canAddItems ? undefined : 'A manager adds items to the catalog.'}
       action={
-        canAddItems ? { label: 'Add item', onPress: () => router.push('/catalog/new') } : undefined
+        canAddItems
+          ? { label: 'Add item', onPress: () => router.navigate('/catalog/new') }
+          : undefined
       }
     />
   );

@@ -19,7 +19,7 @@ export function PrintRefusalSheet() {
   function openPrinterSettings() {
     dismissRefusal();
     dismissAll();
-    router.push('/printer');
+    router.navigate('/printer');
   }
 
   if (!refusal) return null;

@@ -27,7 +27,7 @@ export function PrinterStatusPill() {
     <AppPressable
       aria-label={badge.label}
       accessibilityHint="Opens Printer Settings"
-      onPress={() => router.push('/printer')}
+      onPress={() => router.navigate('/printer')}
       style={styles.target}
     >
       <StatusBadge {...badge} />
