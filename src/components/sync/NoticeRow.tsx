@@ -1,4 +1,4 @@
-import { buildReapplication, countContainers, isBatchOpen, type Notice } from '@lidmark/domain';
+import { buildReapplication, countContainers, getBatchStatus, type Notice } from '@lidmark/domain';
 import { useDispatch } from '../../hooks/useDispatch';
 import { useDismissNotice } from '../../hooks/useNotices';
 import { useNow } from '../../hooks/useNow';
@@ -19,9 +19,10 @@ export function NoticeRow({ notice, acceptDismissTap }: NoticeRowProps) {
   const dispatch = useDispatch();
   const printLabels = usePrintLabels();
   const dismissNotice = useDismissNotice();
+  const now = useNow();
   const { title, message } = describeNotice(notice, {
     userId: useUser().id,
-    now: useNow(),
+    now,
     zone: useSite(),
     getPersonName: usePersonNames(),
   });
@@ -47,6 +48,10 @@ export function NoticeRow({ notice, acceptDismissTap }: NoticeRowProps) {
   const remedy = isMissingFromSuccessor
     ? { label: 'Apply it there', onPress: handleReapply }
     : { label: 'Print new label', onPress: handleReprint };
+  const status = getBatchStatus(batch, now);
+  // An expired batch can still be discarded, but neither used nor labelled.
+  const isDiscard = isMissingFromSuccessor && notice.event.reason !== undefined;
+  const canRemedy = status === 'active' || (status === 'expired' && isDiscard);
 
   return (
     <ProblemRow
@@ -54,7 +59,7 @@ export function NoticeRow({ notice, acceptDismissTap }: NoticeRowProps) {
       tone="warning"
       title={title}
       message={message}
-      actions={isBatchOpen(batch) ? [openAction, remedy] : [openAction]}
+      actions={canRemedy ? [openAction, remedy] : [openAction]}
       onDismiss={() => acceptDismissTap() && dismissNotice(notice)}
     />
   );

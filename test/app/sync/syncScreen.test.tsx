@@ -12,6 +12,7 @@ import {
   restartApp,
   runInApp,
 } from '../../support/app';
+import { advanceMinutes } from '../../support/app/recordSteps';
 import {
   dispatchInApp,
   goOffline,
@@ -29,6 +30,8 @@ import {
   buildSuccessorIntent,
   buildUseIntent,
 } from '../../support/domain/intents';
+
+const MINUTES_PAST_SHELF_LIFE = 4 * 24 * 60;
 
 function pressFirstDismissButton(): Promise<void> {
   const [button] = screen.getAllByRole('button', { name: 'Dismiss' });
@@ -131,6 +134,17 @@ describe('the Sync screen', () => {
     expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
   });
 
+  test('does not offer to apply a use to a successor that has expired', async () => {
+    const { app, batch } = await renderKitchen('staff', '/sync');
+    const reprint = buildSuccessorIntent(batch, 'reprinted', DEMO_TIME);
+    await loseConflict(app, buildUseIntent(batch.id, 1), reprint);
+
+    await advanceMinutes(app, MINUTES_PAST_SHELF_LIFE);
+
+    expect(screen.getByRole('button', { name: 'Open batch' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Apply it there' })).toBeNull();
+  });
+
   test('prints a correct label from its notice', async () => {
     const { app, batch } = await renderKitchen('staff', '/sync');
     await dispatchInApp(app, buildPrintIntent(batch, { printedCode: '7K2MQ9XD4R' }));
@@ -138,6 +152,16 @@ describe('the Sync screen', () => {
     await pressButton('Print new label');
 
     expect(app.services.printer.jobs).toEqual([expect.stringContaining(batch.labelCode)]);
+  });
+
+  test('offers no new label for a batch that has expired since the notice', async () => {
+    const { app, batch } = await renderKitchen('staff', '/sync');
+    await dispatchInApp(app, buildPrintIntent(batch, { printedCode: '7K2MQ9XD4R' }));
+
+    await advanceMinutes(app, MINUTES_PAST_SHELF_LIFE);
+
+    expect(screen.getByRole('button', { name: 'Open batch' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Print new label' })).toBeNull();
   });
 
   test('keeps a refused change under "Not saved" until it is dismissed', async () => {
