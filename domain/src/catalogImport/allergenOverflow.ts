@@ -8,124 +8,58 @@ import {
 import { quoteText, toWordKey } from './cellText';
 import type { HeaderCell } from './header';
 
-/** The allergen words that kitchens also use as categories, with the allergens that each covers. */
+/** Category names that stand for no single allergen, with the allergens that each covers. */
 const ALLERGENS_BY_FOOD_GROUP = new Map<string, Allergen[]>([
-  ['dairy', ['milk']],
-  ['eggs', ['eggs']],
-  ['fish', ['fish']],
   ['nuts', ['treeNuts']],
   ['seafood', ['fish', 'crustaceans', 'molluscs']],
   ['shellfish', ['crustaceans', 'molluscs']],
 ]);
 
-/** Lower case only: a note that starts with a capital does not continue the list. */
-const UNCERTAIN_ENTRY = /^ *(may|traces?)\b/;
-
-/** The allergen cell of a row, and the cell after it. */
-interface CellPair {
-  list: string;
-  next: string;
-}
-
-function isCapitalized(text: string): boolean {
-  return /^\s*\p{Lu}/u.test(text);
-}
-
-function containsAllergenWord(text: string): boolean {
-  const words = toSearchKey(text).match(/[a-z0-9]+/g) ?? [];
-  return [...words, ...splitAllergenList(text)].some(isAllergenWord);
-}
-
-/** True for `milk, egss`: one word, capitalized as the list is. */
-function canBeMisspelledEntry({ list, next }: CellPair): boolean {
-  return /^\p{L}+$/u.test(next.trim()) && isCapitalized(next) === isCapitalized(list);
-}
-
-/** True when `list` has the allergen that `word` names, or one of its food group. */
-function isListed(word: string, list: string): boolean {
-  const allergens = ALLERGENS_BY_FOOD_GROUP.get(toWordKey(word)) ?? [lookUpAllergen(word)];
-  return splitAllergenList(list)
-    .map(lookUpAllergen)
-    .some((allergen) => allergen && allergens.some((candidate) => candidate === allergen));
-}
-
-/** True for `fish,Fish` and `milk,Dairy & eggs`, where the next cell describes a listed allergen. */
-function repeatsAllergen({ list, next }: CellPair): boolean {
-  return splitAllergenList(next).some((word) => isListed(word, list));
-}
-
-/** A list that holds a delimiter was quoted, so its end is known. */
+/** A list that holds the delimiter was quoted, so its end is known. */
 function isListComplete(list: string, delimiter: string): boolean {
   return list.trim() === '' || isNoAllergensText(list) || list.includes(delimiter);
 }
 
-/** True for `gluten,Fish`: a list does not change to capitals after its first word. */
-function isCapitalizedFoodGroup({ list, next }: CellPair): boolean {
-  return (
-    ALLERGENS_BY_FOOD_GROUP.has(toWordKey(next)) && isCapitalized(next) && !isCapitalized(list)
-  );
+/** True for `Eggs` and `free-range eggs`, but not for the sentence `Serve with fish`. */
+function isListEntry(cell: string): boolean {
+  if (isAllergenWord(splitAllergenList(cell)[0] ?? '')) return true;
+  return /^\s*\p{Ll}/u.test(cell) && toSearchKey(cell).split(/\W+/).some(isAllergenWord);
 }
 
-function isShellfishUnderFish({ list, next }: CellPair): boolean {
-  return next.trim() === 'Fish' && isListed('shellfish', list);
+/** True when `list` has the allergen that `word` names, or one of its food group. */
+function isListed(word: string, list: string): boolean {
+  const listedAllergens = splitAllergenList(list).flatMap((entry) => lookUpAllergen(entry) ?? []);
+  const allergens = ALLERGENS_BY_FOOD_GROUP.get(toWordKey(word)) ?? [lookUpAllergen(word)];
+  return listedAllergens.some((allergen) => allergens.includes(allergen));
 }
 
 /**
  * An unquoted `milk, eggs` puts `eggs` in the next column, where it also parses as a note or a
- * category. Returns a function that gives the row error for such an overflow, or `null`. A cell that
- * reads as an allergen is an overflow unless the row or the other `rows` show that it is not.
+ * category. Returns the row error for such an overflow, or `null`. `gluten,Fish` can be either a
+ * list or an allergen and a category, so it is an error too.
  */
-export function createOverflowCheck(
-  rows: readonly (readonly string[])[],
+export function describeAllergenOverflow(
+  cells: readonly string[],
   header: readonly HeaderCell[],
   delimiter: string,
-): (cells: readonly string[]) => string | null {
+): string | null {
   const listIndex = header.findIndex(({ column }) => column === 'allergens');
-  const nextHeading = header[listIndex + 1];
-  // Nobody types a tab between allergens, and `parseItemRow` refuses a value without a heading.
-  if (delimiter === '\t' || !nextHeading?.text) return () => null;
+  const list = cells[listIndex] ?? '';
+  // Nobody types a tab between allergens.
+  if (delimiter === '\t' || isListComplete(list, delimiter)) return null;
+  const hasCompactDelimiters = cells.slice(1).some((cell) => /^[^ ]/.test(cell));
 
-  const readPair = (cells: readonly string[]): CellPair => ({
-    list: cells[listIndex] ?? '',
-    next: cells[listIndex + 1] ?? '',
-  });
-  const isCategoryNext = nextHeading.column === 'category';
-  // When rows omit their last cells, an overflow can leave a row with the header's cell count.
-  const hasShortRows = rows.some(({ length }) => length > listIndex && length < header.length);
-  // The values of the next column on the rows where they cannot be an overflow.
-  const confirmedValues = new Set(
-    rows
-      .map(readPair)
-      .filter((pair) => isListComplete(pair.list, delimiter) || repeatsAllergen(pair))
-      .map(({ next }) => next),
-  );
-
-  function hasOverflow(cells: readonly string[]): boolean {
-    const pair = readPair(cells);
-    const { list, next } = pair;
-    if (isListComplete(list, delimiter) || next.includes(delimiter)) return false;
-    // In `wheat,barley,milk` the allergen that is lost is one cell further on.
-    const cellAfterNext = cells[listIndex + 2] ?? '';
-    if (isAllergenWord(next) && repeatsAllergen(pair) && isAllergenWord(cellAfterNext)) {
-      return !isListed(cellAfterNext, list);
+  for (let index = listIndex + 1; index < cells.length; index++) {
+    const cell = cells[index] ?? '';
+    const heading = header[index]?.text;
+    // `parseItemRow` refuses a value without a heading, and a quoted cell is not an overflow.
+    if (!heading || cell.trim() === '' || cell.includes(delimiter)) return null;
+    // In a row without other spaces after delimiters, the space marks even a misspelled entry.
+    const hasTypedSpace = hasCompactDelimiters && cell.startsWith(' ');
+    if (!hasTypedSpace && !isListEntry(cell)) return null;
+    if (hasTypedSpace || !splitAllergenList(cell).every((word) => isListed(word, list))) {
+      return `${quoteText(cell)} is under ${quoteText(heading)}, but looks like part of the allergen list. If it is, write the list like milk / eggs. If not, move the ${quoteText(heading)} column to the left of “Allergens”.`;
     }
-
-    const hasTypedSpace = next.startsWith(' ') && cells.slice(1).some((cell) => /^[^ ]/.test(cell));
-    if (hasTypedSpace || cells.length > header.length || UNCERTAIN_ENTRY.test(next)) {
-      if (isCapitalized(next) && repeatsAllergen(pair)) return false;
-      if (containsAllergenWord(next)) return true;
-      return hasTypedSpace && canBeMisspelledEntry(pair) && !confirmedValues.has(next.trim());
-    }
-
-    if (!isAllergenWord(splitAllergenList(next)[0] ?? '') || repeatsAllergen(pair)) return false;
-    if (isCategoryNext && isCapitalizedFoodGroup(pair)) return false;
-    if (hasShortRows) return true;
-    return !confirmedValues.has(next) && !(isCategoryNext && isShellfishUnderFish(pair));
   }
-
-  const heading = quoteText(nextHeading.text);
-  return (cells) =>
-    hasOverflow(cells)
-      ? `${quoteText(readPair(cells).next)} is under ${heading}, but looks like part of the allergen list. If it is, write the list like milk / eggs. If not, move the ${heading} column to the left of “Allergens”.`
-      : null;
+  return null;
 }

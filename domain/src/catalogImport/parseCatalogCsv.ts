@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../common';
-import { createOverflowCheck } from './allergenOverflow';
+import { describeAllergenOverflow } from './allergenOverflow';
 import type { NumberFormat } from './amountCells';
 import { normalizeText, truncateText, unescapeFormula } from './cellText';
 import { countKnownColumns, describeHeaderError, parseHeaderCell, type HeaderCell } from './header';
@@ -119,14 +119,11 @@ function parseRows(rows: readonly FileRow[], location: HeaderLocation): CatalogF
     .filter(({ column, text }) => !column && text !== '')
     .map(({ text }) => truncateText(text, LIMITS.nameLength));
   const file: CatalogFile = { fileError: null, ignoredColumns, rows: [], refusedRows: [] };
-  const describeOverflow = createOverflowCheck(
-    rows.map(({ cells }) => cells),
-    header,
-    delimiter,
-  );
   namedRows.forEach((row, index) => {
     const { rowNumber, cells, name } = row;
-    const message = describeRowConflict(row, namedRows[index + 1]) ?? describeOverflow(cells);
+    const message =
+      describeRowConflict(row, namedRows[index + 1]) ??
+      describeAllergenOverflow(cells, header, delimiter);
     const result = message === null ? parseItemRow(cells, header, format) : { message };
     if ('item' in result) {
       file.rows.push({ rowNumber, item: result.item });

@@ -45,6 +45,8 @@ describe('an unquoted allergen list', () => {
     ['Category,Notes', ['wheat,barley,milk']],
     ['Category,Notes', ['Wheat, Barley, Milk']],
     ['Par', ['milk, eggs']],
+    ['Notes', ['milk,free-range eggs']],
+    ['Notes', ['wheat,barley & milk']],
   ])('is refused before %s in %j', (headings, rowEndings) => {
     expect(parseRowEndings(headings, rowEndings).errors[0]).toMatchObject(OVERFLOW_ERROR);
   });
@@ -63,28 +65,37 @@ describe('a cell that names a food after the allergens', () => {
   test.each([
     ['Category', ['fish,Fish']],
     ['Category', ['eggs,eggs']],
-    ['Category', ['fish, Fish']],
-    ['Category', ['Milk,Dairy & Eggs']],
     ['Category', ['Fish,Seafood']],
     ['Category', ['Almonds,Nuts']],
     ['Category', ['Soya,Soya']],
     ['Category', ['None,Fish']],
-    ['Category', ['Crustaceans,Fish']],
-    ['Category', ['gluten,Fish', 'celery']],
     ['Category', ['"Eggs, Mustard",Fish']],
-    ['Category', ['Gluten,Fish', 'Fish,Fish']],
-    ['Category', ['eggs,dairy', 'milk,dairy']],
     ['Category', ['Gluten,Fish dishes']],
-    ['Category', ['milk, Sauces']],
-    ['Category', ['milk, sauces', 'none,sauces']],
     ['Category', ['Eggs,Egg']],
     ['Ingredients', ['Crustaceans,Prawns']],
     ['Ingredients', ['Soya,"Mustard, oil"']],
-    ['Station', ['Gluten,Fish', 'None,Fish']],
     ['Notes', ['milk,Serve with fish']],
-    ['Notes', ['milk, stir well']],
   ])('is accepted under %s in %j', (headings, rowEndings) => {
     expect(parseRowEndings(headings, rowEndings).errors).toEqual([]);
+  });
+
+  test.each([
+    ['Category', ['Milk,Eggs', 'Eggs,Eggs']],
+    ['Category', ['Milk,Dairy & Eggs']],
+    ['Category', ['Crustaceans,Fish']],
+    ['Category', ['gluten,Fish']],
+    ['Category', ['milk, Sauces']],
+    ['Station', ['Gluten,Fish', 'None,Fish']],
+  ])('is refused under %s in %j, where it could continue the list', (headings, rowEndings) => {
+    expect(parseRowEndings(headings, rowEndings).errors[0]).toMatchObject(OVERFLOW_ERROR);
+  });
+
+  test('is accepted once its column is to the left of the allergens', () => {
+    const text =
+      'Name,Shelf life,Storage,Unit,Category,Allergens\nPrawns,1 day,cold,kg,Fish,Prawns';
+    expect(parseCatalogCsv(text).items).toMatchObject([
+      { category: 'Fish', allergens: ['crustaceans'] },
+    ]);
   });
 
   test('is accepted as a name in a file with a space after each comma', () => {
