@@ -17,6 +17,7 @@ import {
   type HandlerContext,
 } from '../mutations/defineMutation';
 import { getOriginalRecordId } from './corrections';
+import { restoreFollowedRevision } from './lateRevisions';
 import {
   assertFailHasNote,
   findScheduleRevision,
@@ -130,9 +131,10 @@ export const recordMutations = {
       scheduleId: idSchema.nullable(),
       scheduledAt: timestampSchema.nullable(),
       batchId: idSchema.nullable(),
-      /** The author's newest revision. It decides only whether a fail may lack a note. */
+      /** The newest revision that the author's phone showed. */
       knownRevisionId: idSchema.optional(),
     }),
+    // The schedule is left out, or one waiting record would hold up everyone's checks of it.
     listWrittenRows: ({ recordId }) => [{ table: 'records', id: recordId }],
     listReadRows: ({ scheduleId, batchId }, siteId) => [
       { table: 'siteSettings', id: siteId },
@@ -143,8 +145,10 @@ export const recordMutations = {
       const { type, target, value, scheduleId, scheduledAt, batchId, knownRevisionId } = payload;
       const { occurredAt } = context;
       if (batchId !== null) requireRow(context, 'batches', batchId);
-      const namedSchedule =
+      const storedSchedule =
         scheduleId === null ? undefined : requireRow(context, 'schedules', scheduleId);
+      const namedSchedule =
+        storedSchedule && restoreFollowedRevision(storedSchedule, knownRevisionId, occurredAt);
       const schedule =
         namedSchedule ?? (type === 'temperature' ? findTargetSchedule(context, target) : undefined);
       const subject: RecordSubject = {
@@ -161,7 +165,9 @@ export const recordMutations = {
       // The author was never asked for a note, and refusing the record would lose the reading.
       const needsDefaultNote = payload.note === '' && isUnforeseenFail(value, subject, knownLimits);
       const note = needsDefaultNote ? LIMITS_CHANGED_NOTE : payload.note;
-      return { records: [createRecord(context, subject, { ...payload, note })] };
+      const records = [createRecord(context, subject, { ...payload, note })];
+      if (!namedSchedule || namedSchedule === storedSchedule) return { records };
+      return { records, schedules: [{ ...namedSchedule, updatedAt: context.now }] };
     },
   }),
 

@@ -4,9 +4,11 @@ import { DomainError, idSchema } from '../common';
 import {
   assertNewRow,
   defineMutation,
+  getSiteSettings,
   requireRow,
   type HandlerContext,
 } from '../mutations/defineMutation';
+import { deferLateRevision } from './lateRevisions';
 import { areLimitsOrdered, getLatestRevision } from './limits';
 import {
   CHECK_TYPES,
@@ -14,6 +16,7 @@ import {
   type ScheduleFields,
   type ScheduleRevision,
 } from './schema';
+import { getWorkingDayRules } from './workingDay';
 
 function createRevision(
   id: string,
@@ -61,16 +64,23 @@ export const scheduleMutations = {
   'schedule.update': defineMutation({
     payload: z.object({ scheduleId: idSchema, changes: scheduleFieldsSchema.partial() }),
     listWrittenRows: ({ scheduleId }) => [{ table: 'schedules', id: scheduleId }],
+    listReadRows: (_payload, siteId) => [{ table: 'siteSettings', id: siteId }],
     apply(context, { scheduleId, changes }) {
-      assertManager(context.actor);
+      const { actor, mutationId, occurredAt, rows, siteId, zone, now } = context;
+      assertManager(actor);
       const schedule = requireRow(context, 'schedules', scheduleId);
-      const latestRevision = requireLatestRevision(context, scheduleId);
-      const effectiveFrom = Math.max(context.occurredAt, latestRevision.effectiveFrom + 1);
-      const revisions = [
-        ...schedule.revisions,
-        createRevision(context.mutationId, effectiveFrom, { ...latestRevision, ...changes }),
-      ];
-      return { schedules: [{ ...schedule, revisions, updatedAt: context.now }] };
+      const { editedAt: previousEditedAt, ...previous } = requireLatestRevision(
+        context,
+        scheduleId,
+      );
+      const editedAt = Math.max(occurredAt, (previousEditedAt ?? previous.effectiveFrom) + 1);
+      const revision = deferLateRevision(
+        createRevision(mutationId, editedAt, { ...previous, ...changes }),
+        now,
+        getWorkingDayRules(getSiteSettings(rows, siteId), zone),
+      );
+      const revisions = [...schedule.revisions, revision];
+      return { schedules: [{ ...schedule, revisions, updatedAt: now }] };
     },
   }),
 };

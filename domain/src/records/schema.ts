@@ -35,6 +35,8 @@ const scheduleRevisionSchema = scheduleFieldsSchema.extend({
   /** The id of the mutation that made the revision. */
   id: idSchema,
   effectiveFrom: timestampSchema,
+  /** Set when the edit arrived on a later working day, whose start is then `effectiveFrom`. */
+  editedAt: timestampSchema.optional(),
 });
 export type ScheduleRevision = z.infer<typeof scheduleRevisionSchema>;
 
@@ -42,7 +44,7 @@ export const checkScheduleSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   type: z.enum(CHECK_TYPES),
-  /** Ordered by `(effectiveFrom, id)`. An edit appends one, so past days never change. */
+  /** Ordered by `effectiveFrom`. An edit appends one, so past days never change. */
   revisions: z.array(scheduleRevisionSchema),
   updatedAt: timestampSchema,
 });

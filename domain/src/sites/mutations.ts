@@ -18,7 +18,8 @@ export const siteMutations = {
       const dayEnds = changeWorkingDayEnd(
         getWorkingDayRules(previous, zone),
         settings.workingDayEnd,
-        occurredAt,
+        // A change from an offline phone must not reach the days that ended before it arrived.
+        Math.max(occurredAt, now),
       );
       const previousCoolingRule =
         settings.coolingRule === previous.coolingRule
