@@ -37,6 +37,12 @@ describe('the inspection pack', () => {
     expect(await readPackText({})).toMatch(/Business Test Kitchens .* Licence number FB-1024/);
   });
 
+  test('says that no licence number is given when it is empty', async () => {
+    await admin.callRoute('updateOrganization', { body: { licenceNumber: '' } });
+
+    expect(await readPackText({})).toMatch(/Licence not given · Made .* Licence number Not given/);
+  });
+
   test('lists a late and a missed check, with the completion rate', async () => {
     const schedule = createTestSchedule(owner, '2026-12-30T00:00Z');
     const occurrence = { scheduleId: schedule.id, scheduledAt: Date.parse('2026-12-30T08:00Z') };

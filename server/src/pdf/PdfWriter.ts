@@ -181,7 +181,8 @@ export class PdfWriter {
 
     const { footerTop } = this;
     const createdText = formatSiteTime(createdAt, site, 'd MMM yyyy, HH:mm');
-    const text = `${organization.name} · ${site.name} · Licence ${organization.licenceNumber} · Made ${createdText}`;
+    const licenceText = organization.licenceNumber || 'not given';
+    const text = `${organization.name} · ${site.name} · Licence ${licenceText} · Made ${createdText}`;
     const footerLines = this.wrapLines(
       [{ text, style: 'caption', color: 'secondary' }],
       this.contentWidth - PAGE_NUMBER_WIDTH,

@@ -38,7 +38,7 @@ export function drawTitleBlock(writer: PdfWriter): void {
   const facts = Object.entries({
     Business: organization.name,
     Site: site.name,
-    'Licence number': organization.licenceNumber,
+    'Licence number': organization.licenceNumber || 'Not given',
     'Exported by': authorName,
   });
   const columnWidth = (writer.contentWidth - PADDING) / facts.length;
