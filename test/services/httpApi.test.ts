@@ -23,7 +23,28 @@ function downloadPhoto() {
   return createHttpApi('http://127.0.0.1').callRoute('getPhoto', PHOTO_INPUT);
 }
 
-afterEach(() => jest.restoreAllMocks());
+/** Sends the byte 1 after each of `delaysMs`, and fails the stream when the request is aborted. */
+function stubDelayedDownload(delaysMs: number[]) {
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, request) => {
+    const body = new ReadableStream({
+      async start(controller) {
+        request.signal.addEventListener('abort', () => controller.error(request.signal.reason));
+        for (const delayMs of delaysMs) {
+          await new Promise((resolve) => setTimeout(resolve, delayMs));
+          controller.enqueue(Uint8Array.of(1));
+        }
+        controller.close();
+      },
+    });
+    return new Response(body);
+  });
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('joins the chunks of a download', async () => {
   stubDownload([[1, 2], [3]]);
@@ -35,4 +56,20 @@ test('rejects a download whose connection fails after the first chunk', async ()
   stubDownload([[1, 2]], new Error('Connection reset'));
 
   await expect(downloadPhoto()).rejects.toBeInstanceOf(NetworkError);
+});
+
+test('completes a download of 300 s whose chunks arrive 100 s apart', async () => {
+  stubDelayedDownload([100_000, 100_000, 100_000]);
+
+  const [bytes] = await Promise.all([downloadPhoto(), jest.runAllTimersAsync()]);
+
+  expect([...bytes]).toEqual([1, 1, 1]);
+});
+
+test('rejects a download that receives nothing for over 120 s', async () => {
+  stubDelayedDownload([1_000, 121_000]);
+
+  const download = Promise.all([downloadPhoto(), jest.runAllTimersAsync()]);
+
+  await expect(download).rejects.toBeInstanceOf(NetworkError);
 });
