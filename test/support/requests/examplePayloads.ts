@@ -140,7 +140,8 @@ export const PAYLOAD_BUILDERS: PayloadBuilders = {
     result: 'pass',
     note: '',
     photoId: ids.photoId,
-    correctsId: ids.recordId,
+    correctsId: ids.coolingRecordId,
+    coolingLogId: ids.coolingLogId,
     correctionReason: 'Typing error',
   }),
   'cooling.start': ({ ids: { batchId } }) => ({

@@ -1,4 +1,10 @@
-import { DAY_MS, generateId, type MutationIntent, type Site } from '@lidmark/domain';
+import {
+  DAY_MS,
+  generateId,
+  getCoolingRecordId,
+  type MutationIntent,
+  type Site,
+} from '@lidmark/domain';
 import { SAMPLE_PHOTO } from '../../../dev/fakes/samplePhoto';
 import { buildCreateRecordIntent, buildCreateScheduleIntent } from '../domain';
 import {
@@ -47,7 +53,7 @@ async function createRows(manager: TestUser, name: string, now: number) {
   const discard = buildIntent('batch.discard', { batchId, quantity: 1, reason: 'dropped' });
   const [line, boughtLine] = [buildNewLine(null, name), buildNewLine(null, name)];
   const [runId, listId, completedListId] = [generateId(), generateId(), generateId()];
-  const [logId, eventId] = [generateId(), generateId()];
+  const [logId, coolingLogId, eventId] = [generateId(), generateId(), generateId()];
   const backdatedBatch = { ...expiredBatch, occurredAt: expiredBatch.payload.preparedAt };
   const discardWithId = { ...discard, id: eventId };
 
@@ -80,6 +86,8 @@ async function createRows(manager: TestUser, name: string, now: number) {
     schedule,
     record,
     buildIntent('cooling.start', { logId, batchId: null, name, valueC: 75 }),
+    buildIntent('cooling.start', { logId: coolingLogId, batchId: null, name, valueC: 75 }),
+    buildIntent('cooling.addReading', { logId: coolingLogId, valueC: 4, note: '', isFinal: true }),
   );
   return {
     itemId,
@@ -94,6 +102,8 @@ async function createRows(manager: TestUser, name: string, now: number) {
     revisionId: schedule.id,
     recordId: record.payload.recordId,
     logId,
+    coolingLogId,
+    coolingRecordId: getCoolingRecordId(coolingLogId),
   };
 }
 
