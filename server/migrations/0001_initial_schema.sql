@@ -161,6 +161,7 @@ CREATE TABLE "sites" (
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"timezone" text NOT NULL,
+	"earlier_timezones" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"currency" text NOT NULL,
 	"temperature_unit" text NOT NULL,
 	CONSTRAINT "sites_org_id_id_unique" UNIQUE("org_id","id"),
@@ -177,11 +178,14 @@ CREATE TABLE "cooling_logs" (
 	"batch_id" uuid,
 	"name" text NOT NULL,
 	"rule" text NOT NULL,
+	"temperature_unit" text NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"readings" jsonb NOT NULL,
 	"result" text,
 	"finished_at" timestamp with time zone,
+	"latest_correction" jsonb,
 	CONSTRAINT "cooling_logs_rule_check" CHECK ("cooling_logs"."rule" = any('{singleStage,twoStage}'::text[])),
+	CONSTRAINT "cooling_logs_temperature_unit_check" CHECK ("cooling_logs"."temperature_unit" = any('{C,F}'::text[])),
 	CONSTRAINT "cooling_logs_result_check" CHECK ("cooling_logs"."result" = any('{pass,fail}'::text[]))
 );
 --> statement-breakpoint

@@ -90,11 +90,7 @@ test('a first pull holds the failed cooling log of a batch after 100 days', asyn
   const log = createFailedCoolingLog(batch, Date.now() - 100 * DAY_MS);
   await seedRows(server, site.orgId, { coolingLogs: [log] });
 
-  expect((await pullAllRows(admin)).rows.coolingLogs.get(log.id)).toEqual({
-    ...log,
-    temperatureUnit: null,
-    latestCorrection: null,
-  });
+  expect((await pullAllRows(admin)).rows.coolingLogs.get(log.id)).toEqual(log);
 });
 
 describe('changes', () => {

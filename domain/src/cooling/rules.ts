@@ -22,7 +22,7 @@ function listRuleTargets(rule: CoolingRule, unit: TemperatureUnit): CoolingTarge
 }
 
 function listLogTargets({ rule, temperatureUnit }: CoolingLog): CoolingTarget[] {
-  return listRuleTargets(rule, temperatureUnit ?? 'C');
+  return listRuleTargets(rule, temperatureUnit);
 }
 
 /**

@@ -20,8 +20,8 @@ export const coolingLogSchema = z.object({
   name: z.string(),
   /** The site's rule when cooling started. */
   rule: z.enum(COOLING_RULES),
-  /** The unit in which the rule was shown at the start, which sets its limits. °C when absent. */
-  temperatureUnit: z.enum(TEMPERATURE_UNITS).nullish(),
+  /** The unit in which the rule was shown at the start, which sets its limits. */
+  temperatureUnit: z.enum(TEMPERATURE_UNITS),
   startedAt: timestampSchema,
   /** Ordered by `(at, id)`. The first is the starting temperature. */
   readings: z.array(coolingReadingSchema),
@@ -29,7 +29,7 @@ export const coolingLogSchema = z.object({
   result: z.enum(CHECK_RESULTS).nullable(),
   finishedAt: timestampSchema.nullable(),
   /** The correction that `result` is from, if any. */
-  latestCorrection: z.object({ id: idSchema, at: timestampSchema }).nullish(),
+  latestCorrection: z.object({ id: idSchema, at: timestampSchema }).nullable(),
   updatedAt: timestampSchema,
 });
 export type CoolingLog = z.infer<typeof coolingLogSchema>;

@@ -70,10 +70,12 @@ export function createUnfinishedCoolingLog({ siteId, userId }: RowOwner, time: s
     batchId: null,
     name: 'Beef ragù',
     rule: 'singleStage',
+    temperatureUnit: 'C',
     startedAt: at,
     readings: [{ id: generateId(), valueC: 74, note: '', userId, at }],
     result: null,
     finishedAt: null,
+    latestCorrection: null,
     updatedAt: at,
   };
 }

@@ -74,7 +74,7 @@ export const coolingLogs = pgTable(
     batchId: uuid(),
     name: text().notNull(),
     rule: text({ enum: COOLING_RULES }).notNull(),
-    temperatureUnit: text({ enum: TEMPERATURE_UNITS }),
+    temperatureUnit: text({ enum: TEMPERATURE_UNITS }).notNull(),
     startedAt: instant().notNull(),
     readings: jsonb().$type<CoolingReading[]>().notNull(),
     result: text({ enum: CHECK_RESULTS }),
