@@ -123,6 +123,9 @@ export function GroupedList<Item>({
       onEndReached={onEndReached}
       // Anchoring would scroll past the rows that a cleared search inserts at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A pooled cell can keep an index that shorter data has removed, and FlashList then throws.
+      // A cell that leaves the viewport is still reused by a row that enters in the same pass.
+      maxItemsInRecyclePool={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
