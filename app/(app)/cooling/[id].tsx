@@ -64,7 +64,7 @@ export default function CoolingLogScreen() {
         {!progress && (
           <ListItem
             title="Open the record"
-            onPress={() => router.push(`/records/${getCoolingRecordId(log.id)}`)}
+            onPress={() => router.navigate(`/records/${getCoolingRecordId(log.id)}`)}
           />
         )}
         {progress && !isCoolingOverdue(progress, now) && (

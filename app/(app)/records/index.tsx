@@ -48,7 +48,7 @@ export default function RecordsScreen() {
         <Button
           label="Start cooling"
           icon="snow-outline"
-          onPress={() => router.push('/cooling/start')}
+          onPress={() => router.navigate('/cooling/start')}
         />
       );
     }
@@ -64,13 +64,13 @@ export default function RecordsScreen() {
           <IconButton
             icon="analytics-outline"
             accessibilityLabel="Temperature charts"
-            onPress={() => router.push('/records/charts')}
+            onPress={() => router.navigate('/records/charts')}
           />
           {isManager(user) && (
             <IconButton
               icon="options-outline"
               accessibilityLabel="Schedules"
-              onPress={() => router.push('/records/schedules')}
+              onPress={() => router.navigate('/records/schedules')}
             />
           )}
         </>

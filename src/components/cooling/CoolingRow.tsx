@@ -19,7 +19,7 @@ export function CoolingRow({ progress }: { progress: CoolingProgress }) {
           tone={isCoolingOverdue(progress, now) ? 'danger' : 'warning'}
         />
       }
-      onPress={() => router.push(`/cooling/${progress.log.id}`)}
+      onPress={() => router.navigate(`/cooling/${progress.log.id}`)}
     />
   );
 }

@@ -90,7 +90,7 @@ export function DayLogList({ dayLog, type, isToday, onLogCheck }: DayLogListProp
     isToday && !hasSchedule && isManager(user) && (type === 'temperature' || type === 'cleaning');
   const scheduleAction = {
     label: 'Schedule a check',
-    onPress: () => router.push(`/records/schedules/new?type=${type}`),
+    onPress: () => router.navigate(`/records/schedules/new?type=${type}`),
   };
 
   return (

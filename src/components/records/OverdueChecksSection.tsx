@@ -9,7 +9,7 @@ import { useCheckRound } from './useCheckRound';
 const VISIBLE_CHECK_COUNT = 3;
 
 function openRecords(check?: Check): void {
-  router.push(check ? `/records?tab=${check.type}` : '/records');
+  router.navigate(check ? `/records?tab=${check.type}` : '/records');
 }
 
 /** Shown when no check is open: what was missed, or else what comes next. */

@@ -32,7 +32,7 @@ export function RecordRow({ record, check }: RecordRowProps) {
         corrections.length > 0 && 'Corrected',
       )}
       trailing={<StatusBadge {...getResultBadge(original.type, latest.result)} />}
-      onPress={() => router.push(`/records/${original.id}`)}
+      onPress={() => router.navigate(`/records/${original.id}`)}
     />
   );
 }

@@ -30,7 +30,7 @@ function ScheduleRow({ schedule }: { schedule: CheckSchedule }) {
       icon={RECORD_TYPE_TEXT[schedule.type].icon}
       title={revision.target}
       subtitle={describeSchedule(revision, unit)}
-      onPress={() => router.push(`/records/schedules/${schedule.id}`)}
+      onPress={() => router.navigate(`/records/schedules/${schedule.id}`)}
     />
   );
 }
@@ -67,7 +67,7 @@ export default function SchedulesScreen() {
           <Button
             label="Add a check"
             icon="add"
-            onPress={() => router.push('/records/schedules/new')}
+            onPress={() => router.navigate('/records/schedules/new')}
           />
         }
       >

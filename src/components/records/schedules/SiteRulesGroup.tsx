@@ -37,7 +37,7 @@ export function SiteRulesGroup() {
               ? `Next: ${formatWorkingDate(nextClosedDate, currentDate)}`
               : 'None coming up'
           }
-          onPress={() => router.push('/records/schedules/closed-days')}
+          onPress={() => router.navigate('/records/schedules/closed-days')}
         />
         <DateTimeRow
           icon="time-outline"
