@@ -3,6 +3,9 @@ import { AppText, GroupedList } from '../../../src/components/ui';
 
 const RESIZE_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 150 } } };
 
+// FlashList sets state in an animation frame, which would otherwise fire after the test.
+jest.useFakeTimers();
+
 function createList(items: string[]) {
   return (
     <GroupedList

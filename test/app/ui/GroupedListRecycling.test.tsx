@@ -6,6 +6,9 @@ const { measureItemLayout } = jest.requireMock(
 );
 const HALF_VIEWPORT_LAYOUT = { x: 0, y: 0, width: 400, height: 6000 };
 
+// FlashList sets state in an animation frame, which would otherwise fire after the test.
+jest.useFakeTimers();
+
 function createList(items: string) {
   return (
     <GroupedList
