@@ -47,3 +47,16 @@ test('opens the recall results once when the search is submitted twice', async (
 
   expect(app.getPathname()).toBe('/recall');
 });
+
+test('hides a sheet when a second tap has already left its screen', async () => {
+  await renderAppAs('staff', { initialUrl: '/scan' });
+  const enterCodeButton = screen.getByRole('button', { name: 'Enter code by hand' });
+  const homeTab = screen.getByRole('tab', { name: 'Home' });
+
+  await runInApp(() => {
+    fireEvent.press(enterCodeButton);
+    fireEvent.press(homeTab);
+  });
+
+  expect(screen.queryByLabelText('Label code', { includeHiddenElements: true })).toBeNull();
+});

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import {
   useCallback,
   useEffect,
@@ -153,7 +154,7 @@ function SheetContent({
 }
 
 /** Presented while mounted. On unmount the library animates the last rendered content out. */
-export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
+function PresentedSheet({ isSwipeEnabled = true, ...props }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -231,6 +232,14 @@ export function Sheet({ isSwipeEnabled = true, ...props }: SheetProps) {
       </BottomSheetView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * Shown only while its screen is focused. A second tap can leave the screen before the backdrop
+ * appears, and a blurred tab is frozen, so it could never close a sheet that outlasted it.
+ */
+export function Sheet(props: SheetProps) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

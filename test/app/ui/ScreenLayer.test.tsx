@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { FormSheet, ScreenLayer } from '../../../src/components/ui';
+import { renderInNavigation } from '../../support/app/renderInNavigation';
 
 function Stock({ onRender }: { onRender?: () => void }) {
   onRender?.();
@@ -38,7 +39,7 @@ function startOpening(title: string) {
 }
 
 test('hides the screen while a sheet is presented', () => {
-  render(<Layers sheetTitles={['Rename']} />);
+  renderInNavigation(<Layers sheetTitles={['Rename']} />);
 
   startOpening('Rename');
 
@@ -46,7 +47,7 @@ test('hides the screen while a sheet is presented', () => {
 });
 
 test('exposes the screen when the last sheet unmounts', () => {
-  render(<Layers sheetTitles={['Rename']} />);
+  renderInNavigation(<Layers sheetTitles={['Rename']} />);
   startOpening('Rename');
 
   screen.rerender(<Layers sheetTitles={[]} />);
@@ -55,7 +56,7 @@ test('exposes the screen when the last sheet unmounts', () => {
 });
 
 test('exposes the screen when the library closes a mounted sheet', () => {
-  render(<Layers sheetTitles={['Rename']} />);
+  renderInNavigation(<Layers sheetTitles={['Rename']} />);
   startOpening('Rename');
 
   fireEvent(getText('Rename'), 'animate', 0, -1);
@@ -64,7 +65,7 @@ test('exposes the screen when the library closes a mounted sheet', () => {
 });
 
 test('exposes only the top one of two sheets', () => {
-  render(<Layers sheetTitles={['Rename', 'Confirm']} />);
+  renderInNavigation(<Layers sheetTitles={['Rename', 'Confirm']} />);
 
   startOpening('Rename');
   startOpening('Confirm');
@@ -73,7 +74,7 @@ test('exposes only the top one of two sheets', () => {
 });
 
 test('exposes only the lower sheet when the top one unmounts', () => {
-  render(<Layers sheetTitles={['Rename', 'Confirm']} />);
+  renderInNavigation(<Layers sheetTitles={['Rename', 'Confirm']} />);
   startOpening('Rename');
   startOpening('Confirm');
 
@@ -84,7 +85,7 @@ test('exposes only the lower sheet when the top one unmounts', () => {
 
 test('does not render the screen again when a sheet is presented', () => {
   const onRender = jest.fn();
-  render(<Layers sheetTitles={['Rename']} onRender={onRender} />);
+  renderInNavigation(<Layers sheetTitles={['Rename']} onRender={onRender} />);
 
   startOpening('Rename');
 

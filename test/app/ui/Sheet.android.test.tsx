@@ -1,10 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { FormSheet } from '../../../src/components/ui';
+import { renderInNavigation } from '../../support/app/renderInNavigation';
 
 function renderSheet({ isDirty }: { isDirty: boolean }) {
   const onClose = jest.fn();
-  render(<FormSheet isOpen onClose={onClose} title="Rename" isDirty={isDirty} />);
+  renderInNavigation(<FormSheet isOpen onClose={onClose} title="Rename" isDirty={isDirty} />);
   return { onClose };
 }
 

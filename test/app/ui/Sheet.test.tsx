@@ -1,7 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardEvents, type KeyboardEventData } from 'react-native-keyboard-controller';
 import { FormSheet, TextField } from '../../../src/components/ui';
 import { spacing } from '../../../src/theme';
+import { renderInNavigation } from '../../support/app/renderInNavigation';
 
 const KEYBOARD_HEIGHT = 300;
 
@@ -22,7 +23,7 @@ function emitKeyboardEvent(eventName: 'keyboardWillShow' | 'keyboardWillHide', h
 }
 
 test('pads its content by the height of the keyboard', () => {
-  render(<NameSheet />);
+  renderInNavigation(<NameSheet />);
 
   emitKeyboardEvent('keyboardWillShow', KEYBOARD_HEIGHT);
 
@@ -32,7 +33,7 @@ test('pads its content by the height of the keyboard', () => {
 });
 
 test('removes the padding when the keyboard starts to hide', () => {
-  render(<NameSheet />);
+  renderInNavigation(<NameSheet />);
   emitKeyboardEvent('keyboardWillShow', KEYBOARD_HEIGHT);
 
   emitKeyboardEvent('keyboardWillHide', 0);
@@ -41,7 +42,7 @@ test('removes the padding when the keyboard starts to hide', () => {
 });
 
 test('keeps typed text in an input whose new value has not arrived yet', () => {
-  render(<NameSheet name="Pest" />);
+  renderInNavigation(<NameSheet name="Pest" />);
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Pesto');
 
@@ -49,7 +50,7 @@ test('keeps typed text in an input whose new value has not arrived yet', () => {
 });
 
 test('replaces typed text when the input receives another value', () => {
-  render(<NameSheet name="Pest" />);
+  renderInNavigation(<NameSheet name="Pest" />);
   fireEvent.changeText(screen.getByLabelText('Name'), 'Pesto');
 
   screen.rerender(<NameSheet name="Aioli" />);
