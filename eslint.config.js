@@ -82,6 +82,14 @@ module.exports = defineConfig(
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['src/theme/**'],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: on a double tap, push stacks the screen twice.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {
