@@ -45,3 +45,16 @@ test('an overdue cooling log is finished from its banner', async ({ page, openAp
   await expect(page.getByText('Fail: not cooled in time')).toBeVisible();
   await expect(page.getByText(/Cooling overdue/)).toHaveCount(0);
 });
+
+test('the schedule list shows a check that was stopped while it was covered', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ role: 'manager', path: '/records/schedules' });
+
+  await pressButton(page, /Walk-in fridge/);
+  await pressButton(page, 'Stop this check');
+  await pressButton(page, 'Stop check');
+
+  await expect(page.getByRole('heading', { name: 'Stopped' })).toBeVisible();
+});

@@ -114,7 +114,9 @@ export function GroupedList<Item>({
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
+      // FlashList can keep a pooled cell at an index that shorter data has removed, and then throws.
+      // It keeps only cells of a type that is still in use, so the type includes the length.
+      getItemType={(entry) => `${entry.type}/${entries.length}`}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
@@ -123,9 +125,6 @@ export function GroupedList<Item>({
       onEndReached={onEndReached}
       // Anchoring would scroll past the rows that a cleared search inserts at the top.
       maintainVisibleContentPosition={{ disabled: true }}
-      // A pooled cell can keep an index that shorter data has removed, and FlashList then throws.
-      // A cell that leaves the viewport is still reused by a row that enters in the same pass.
-      maxItemsInRecyclePool={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
