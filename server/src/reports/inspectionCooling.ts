@@ -1,5 +1,4 @@
 import {
-  compareByTimeAndId,
   countElapsedMinutes,
   describeCoolingLogRule,
   formatTemperature,
@@ -26,13 +25,13 @@ function listReadingTexts(log: CoolingLog, { site }: ReportContext): PdfText[] {
   });
 }
 
-/** `correction` is the newest correction of the log's record, which decides the result. */
+/** `correction` is the record that `log.latestCorrection` names. */
 function toCoolingRow(
   log: CoolingLog,
   correction: SafetyRecord | undefined,
   context: ReportContext,
 ): PdfRow {
-  const result = correction?.result ?? log.result;
+  const { result } = log;
   const correctionText = correction
     ? `Final reading corrected to ${formatReading(correction, context)}: see Corrections`
     : '';
@@ -56,14 +55,14 @@ function toCoolingRow(
 async function* readCoolingRows(context: ReportContext): Pages<PdfRow> {
   const { source, range, site } = context;
   for await (const logs of source.readCoolingLogs(toTimeSpan(range, site))) {
-    const corrections = await source.readCorrections(logs.map(({ id }) => getCoolingRecordId(id)));
-    // A later entry replaces an earlier one, so each record keeps its newest correction.
-    const correctionsByRecordId = new Map(
-      corrections.sort(compareByTimeAndId).map((record) => [record.correctsId, record]),
+    const correctedLogs = logs.filter(({ latestCorrection }) => latestCorrection !== null);
+    const corrections = await source.readCorrections(
+      correctedLogs.map(({ id }) => getCoolingRecordId(id)),
     );
-    yield logs.map((log) =>
-      toCoolingRow(log, correctionsByRecordId.get(getCoolingRecordId(log.id)), context),
-    );
+    yield logs.map((log) => {
+      const correction = corrections.find(({ id }) => id === log.latestCorrection?.id);
+      return toCoolingRow(log, correction, context);
+    });
   }
 }
 
