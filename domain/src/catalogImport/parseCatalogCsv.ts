@@ -54,6 +54,10 @@ export function toItemKey(name: string): string {
   return normalizeText(name).toLowerCase().replace(/[‘’]/g, "'");
 }
 
+function parseHeaderRow(cells: readonly string[]): HeaderCell[] {
+  return cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
+}
+
 /** A title misleads papaparse's own guess, so the delimiter is the one that reveals the header. */
 function findHeader(text: string): HeaderLocation | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) =>
@@ -62,7 +66,7 @@ function findHeader(text: string): HeaderLocation | undefined {
       newline: '\n',
       preview: HEADER_SEARCH_ROW_COUNT,
     }).data.map((cells, rowIndex) => {
-      const header = cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
+      const header = parseHeaderRow(cells);
       const format = { isPointDecimal: delimiter === ',' };
       return { delimiter, rowIndex, header, format, columnCount: countKnownColumns(header) };
     }),
@@ -85,8 +89,7 @@ function isItemRow(cells: readonly string[], header: readonly HeaderCell[]): boo
 }
 
 function isSecondHeader({ cells }: FileRow): boolean {
-  const header = cells.slice(0, MAX_COLUMN_COUNT).map(parseHeaderCell);
-  return countKnownColumns(header) >= MIN_SECOND_HEADER_COLUMN_COUNT;
+  return countKnownColumns(parseHeaderRow(cells)) >= MIN_SECOND_HEADER_COLUMN_COUNT;
 }
 
 function parseRows(rows: readonly FileRow[], location: HeaderLocation): CatalogFile {
