@@ -10,10 +10,10 @@ const MAX_TIMESTAMP = Date.UTC(2100, 0, 2);
 // PostgreSQL cannot store NUL or a lone surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
-// `abort` skips the refinements of the enclosing object, in which `deriveId` would throw.
 // A pasted zero-width space survives trim(), and would print a label without a name.
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 
+// `abort` skips the refinements of the enclosing object, in which `deriveId` would throw.
 export const idSchema = z.uuid({ abort: true }).lowercase();
 
 /** Milliseconds since the Unix epoch. */

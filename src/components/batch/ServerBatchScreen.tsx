@@ -27,7 +27,6 @@ export function ServerBatchScreen({ batchId }: { batchId: string }) {
     return (
       <UnavailableScreen
         screenTitle="Batch"
-
         title="Batch not found"
         message="It was never saved, or it belongs to a site that you don’t work at."
       />
